@@ -1,0 +1,57 @@
+import type { ErrorCatalog, NotificationCatalog, Translations } from './format';
+
+export const expenseErrors = {
+  receipt_required: { en: 'Receipt required', fr: 'Justificatif requis' },
+  charged_amount_required: {
+    en: 'There is no exchange rate for this date. Enter the amount you were charged in {{currency}}',
+    fr: 'Aucun taux de change pour cette date. Saisissez le montant débité en {{currency}}',
+  },
+  expense_date_in_future: {
+    en: 'The date cannot be later than tomorrow',
+    fr: 'La date ne peut pas dépasser demain',
+  },
+  line_over_limit: {
+    en: 'An expense can be {{limit}} at most',
+    fr: 'Une dépense ne peut pas dépasser {{limit}}',
+  },
+  vat_too_high: { en: 'VAT must be less than the amount', fr: 'La TVA doit être inférieure au montant' },
+  line_in_other_report: {
+    en: 'This expense is already in a report',
+    fr: 'Cette dépense figure déjà dans une note de frais',
+  },
+  report_empty: {
+    en: 'A report needs at least one expense',
+    fr: 'Une note de frais doit contenir au moins une dépense',
+  },
+  report_too_long: {
+    en: 'A report can hold {{lineCount}} expenses at most',
+    fr: 'Une note de frais ne peut pas dépasser {{lineCount}} dépenses',
+  },
+} satisfies ErrorCatalog;
+
+export const expenseNotifications = {
+  expense_report_to_review: {
+    needsAction: true,
+    en: 'An expense report from {{ownerName}} is waiting for your review',
+    fr: 'Une note de frais de {{ownerName}} attend votre validation',
+  },
+  expense_report_manager_approved: {
+    en: '{{actorName}} approved your expense report. It now waits for final approval',
+    fr: '{{actorName}} a validé votre note de frais. Elle attend la validation finale',
+  },
+  expense_report_approved: {
+    en: '{{actorName}} gave your expense report final approval',
+    fr: '{{actorName}} a donné la validation finale à votre note de frais',
+  },
+  expense_report_rejected: {
+    needsAction: true,
+    en: '{{actorName}} rejected your expense report. It is back in your drafts',
+    fr: '{{actorName}} a refusé votre note de frais. Elle est de retour dans vos brouillons',
+  },
+  expense_report_paid: {
+    en: 'Your expense report has been paid and closed',
+    fr: 'Votre note de frais a été réglée et clôturée',
+  },
+} satisfies NotificationCatalog;
+
+export const defaultReportTitle: Translations = { en: 'Expenses, {{dates}}', fr: 'Frais, {{dates}}' };

@@ -1,0 +1,32 @@
+import type { Language } from '../rules/language';
+import { expenseNotifications } from './expenses';
+import { formatMessage, type MessageParams, type Translations } from './format';
+
+const notificationCatalog = {
+  ...expenseNotifications,
+};
+
+export type NotificationKind = keyof typeof notificationCatalog;
+
+export function formatNotification(
+  kind: NotificationKind,
+  language: Language,
+  params: MessageParams,
+): string {
+  return formatMessage(notificationCatalog[kind], language, params);
+}
+
+export function needsAction(kind: NotificationKind): boolean {
+  return 'needsAction' in notificationCatalog[kind];
+}
+
+export const notificationMail = {
+  digestSubject: {
+    en: '{{count}} things need your attention in Parvis',
+    fr: '{{count}} éléments attendent votre action dans Parvis',
+  },
+  footer: {
+    en: 'You can turn these e-mails off in your Parvis profile.',
+    fr: 'Vous pouvez désactiver ces e-mails dans votre profil Parvis.',
+  },
+} satisfies Record<string, Translations>;

@@ -1,0 +1,18 @@
+export const auditActions = [
+  'role_changed',
+  'manager_changed',
+  'salary_changed',
+  'contact_changed',
+  'user_deactivated',
+  'settings_changed',
+  'rates_changed',
+  'request_approved',
+  'request_rejected',
+  'request_paid',
+] as const;
+export type AuditAction = (typeof auditActions)[number];
+
+export type AuditValue = string | number | boolean | null;
+
+/** A change holds `field`, `from` and `to`; a decision holds `targetType` and `targetId`. */
+export type AuditDetails = Record<string, AuditValue>;

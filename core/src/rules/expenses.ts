@@ -1,0 +1,99 @@
+import type { Violation } from '../messages/errors';
+import { addDays } from './dates';
+import type { CompanyLimits } from './limits';
+import { calculateDisplayRate, convertCents, type CrossRate, formatDecimal } from './money';
+
+export const expenseCategories = ['travel', 'meal', 'lodging', 'fuel', 'other'] as const;
+export type ExpenseCategory = (typeof expenseCategories)[number];
+
+export const paymentMethods = ['own', 'card'] as const;
+export type PaymentMethod = (typeof paymentMethods)[number];
+
+export const rateSources = ['charged', 'reference'] as const;
+export type RateSource = (typeof rateSources)[number];
+
+export const lineFlags = ['unusual_rate', 'unverified_rate'] as const;
+export type LineFlag = (typeof lineFlags)[number];
+
+export const reportStages = ['drafts', 'in_progress', 'closed'] as const;
+export type ReportStage = (typeof reportStages)[number];
+
+const maxRateDeviationPercent = 5;
+
+type ExpensePolicy = CompanyLimits & { currency: string };
+
+type LineAmounts = {
+  amountCents: number;
+  currency: string;
+  /** What the employee was charged, in the company's currency. */
+  chargedCents: number | null;
+  referenceRate: CrossRate | null;
+};
+
+export type LineConversion = {
+  /** `null` when a foreign line has neither a charged amount nor a reference rate. */
+  convertedCents: number | null;
+  /** Units of the line's currency per unit of the company's currency. */
+  rate: string | null;
+  rateSource: RateSource | null;
+  rateFlag: LineFlag | null;
+};
+
+function getRateFlag(chargedCents: number, referenceCents: number | null): LineFlag | null {
+  if (referenceCents === null) return 'unverified_rate';
+  const isUnusual = Math.abs(chargedCents - referenceCents) * 100 > referenceCents * maxRateDeviationPercent;
+  return isUnusual ? 'unusual_rate' : null;
+}
+
+export function convertLine(line: LineAmounts, companyCurrency: string): LineConversion {
+  const { amountCents, currency, chargedCents, referenceRate } = line;
+  const noRate = { rate: null, rateSource: null, rateFlag: null };
+  if (currency === companyCurrency) return { convertedCents: amountCents, ...noRate };
+
+  const pair = { from: currency, to: companyCurrency };
+  const referenceCents = referenceRate && convertCents(amountCents, pair, referenceRate);
+  if (chargedCents) {
+    return {
+      convertedCents: chargedCents,
+      rate: calculateDisplayRate(
+        formatDecimal(amountCents, currency),
+        formatDecimal(chargedCents, companyCurrency),
+      ),
+      rateSource: 'charged',
+      rateFlag: getRateFlag(chargedCents, referenceCents),
+    };
+  }
+  if (!referenceRate) return { convertedCents: null, ...noRate };
+  const rate = calculateDisplayRate(referenceRate.fromPerEuro, referenceRate.toPerEuro);
+  return { convertedCents: referenceCents, rate, rateSource: 'reference', rateFlag: null };
+}
+
+export function validateExpenseDate(date: string, today: string): Violation | null {
+  return date > addDays(today, 1) ? { code: 'expense_date_in_future' } : null;
+}
+
+export function validatePositiveAmount(cents: number): Violation | null {
+  return cents > 0 ? null : { code: 'amount_not_positive' };
+}
+
+export function validateLineLimit(convertedCents: number | null, policy: ExpensePolicy): Violation | null {
+  if (convertedCents === null || convertedCents <= policy.maxLineCents) return null;
+  return {
+    code: 'line_over_limit',
+    params: { limit: { cents: policy.maxLineCents, currency: policy.currency } },
+  };
+}
+
+export function validateVat(vatCents: number | null, amountCents: number): Violation | null {
+  return vatCents !== null && vatCents >= amountCents ? { code: 'vat_too_high' } : null;
+}
+
+type SubmittedLine = { convertedCents: number | null; hasReceipt: boolean };
+
+export function validateLineSubmission(line: SubmittedLine, policy: ExpensePolicy): Violation | null {
+  if (line.convertedCents === null)
+    return { code: 'charged_amount_required', params: { currency: policy.currency } };
+  if (!line.hasReceipt && line.convertedCents > policy.receiptThresholdCents)
+    return { code: 'receipt_required' };
+  return validateLineLimit(line.convertedCents, policy);
+}

@@ -1,0 +1,75 @@
+import type { ExpenseLine } from '@parvis/core/api/expenses';
+import type { Page, PageQuery } from '@parvis/core/api/schemas';
+import { type ApprovalStatus, isEditableStatus } from '@parvis/core/rules/approvals';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Actor, Context, UserContext } from '../../platform/context';
+import { fetchPage, mapPage } from '../../platform/database/pagination';
+import { createNotFoundError } from '../../platform/errors';
+import type { Tables } from '../../schema/tables';
+import { getApprovalRow } from '../approvals/records';
+import { getFileUrl } from '../files/downloads';
+
+export type LineRow = Selectable<Tables['expenseLines']> & {
+  receiptPageCount: number | null;
+  reportStatus: ApprovalStatus | null;
+};
+
+function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines', LineRow> {
+  return db
+    .selectFrom('expenseLines')
+    .selectAll()
+    .select((eb) => [
+      eb
+        .selectFrom('files')
+        .select('pageCount')
+        .whereRef('files.id', '=', 'expenseLines.receiptId')
+        .as('receiptPageCount'),
+      eb
+        .selectFrom('approvals')
+        .select('status')
+        .whereRef('approvals.id', '=', 'expenseLines.reportId')
+        .as('reportStatus'),
+    ]);
+}
+
+export function getReceiptUrl(line: { id: string; receiptId: string | null }): string | null {
+  return getFileUrl(`/expense-lines/${line.id}/receipt`, line.receiptId);
+}
+
+export function toLine(actor: Actor, row: LineRow): ExpenseLine {
+  return {
+    ...row,
+    receiptUrl: getReceiptUrl(row),
+    receiptPageCount: row.receiptPageCount ?? 0,
+    flags: row.rateFlag ? [row.rateFlag] : [],
+    editable: row.userId === actor.id && isEditableStatus(row.reportStatus ?? 'draft'),
+  };
+}
+
+/** A line is visible to its owner, and to whoever may see its report. */
+export async function getLineRow(context: UserContext, id: string): Promise<LineRow> {
+  const row = await selectLines(context).where('id', '=', id).executeTakeFirstOrThrow(createNotFoundError);
+  if (row.userId === context.actor.id) return row;
+  if (!row.reportId) throw createNotFoundError();
+  await getApprovalRow(context, 'expense_report', row.reportId);
+  return row;
+}
+
+export async function getLine(context: UserContext, id: string): Promise<ExpenseLine> {
+  return toLine(context.actor, await getLineRow(context, id));
+}
+
+export async function listOwnLines(
+  context: UserContext,
+  { unreported, ...pageQuery }: PageQuery & { unreported?: boolean },
+): Promise<Page<ExpenseLine>> {
+  const query = selectLines(context)
+    .where('userId', '=', context.actor.id)
+    .$if(unreported === true, (builder) => builder.where('reportId', 'is', null));
+  const page = await fetchPage(query, pageQuery, { columns: ['date', 'sequence'], direction: 'desc' });
+  return mapPage(page, (row) => toLine(context.actor, row));
+}
+
+export function listReportLineRows(context: Context, reportId: string): Promise<LineRow[]> {
+  return selectLines(context).where('reportId', '=', reportId).orderBy('date').orderBy('sequence').execute();
+}

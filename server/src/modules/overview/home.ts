@@ -1,0 +1,36 @@
+import type { Home } from '@parvis/core/api/overview';
+import { sql } from 'kysely';
+import type { UserContext } from '../../platform/context';
+import { countBounded } from '../../platform/database/expressions';
+import { getQueueCondition } from '../approvals/queues';
+import { selectApprovals } from '../approvals/records';
+import { getOwnStageCondition } from '../expenses/reportQueries';
+
+function countWaitingItems(context: UserContext): Promise<Home['counts']> {
+  const { db, actor } = context;
+  const reports = selectApprovals(context, 'expense_report').clearSelect().select('approvals.id');
+  const unreportedLines = db
+    .selectFrom('expenseLines')
+    .select('id')
+    .where('userId', '=', actor.id)
+    .where('reportId', 'is', null);
+  const drafts = reports.where(getOwnStageCondition(actor, 'drafts')).unionAll(unreportedLines);
+  const zero = sql.lit(0);
+  return db
+    .selectNoFrom([
+      countBounded(drafts).as('drafts'),
+      countBounded(reports.where(getOwnStageCondition(actor, 'in_progress'))).as('inProgress'),
+      (actor.role === 'employee'
+        ? zero
+        : countBounded(reports.where(getQueueCondition(actor, 'to_review')))
+      ).as('toReview'),
+      (actor.role === 'hr' ? countBounded(reports.where(getQueueCondition(actor, 'to_pay'))) : zero).as(
+        'toPay',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function getHome(context: UserContext): Promise<Home> {
+  return { counts: await countWaitingItems(context) };
+}

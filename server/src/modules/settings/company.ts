@@ -1,0 +1,31 @@
+import type { Company, CompanyChanges } from '@parvis/core/api/settings';
+import type { Insertable } from 'kysely';
+import type { Context, UserContext } from '../../platform/context';
+import { publishChange } from '../../platform/realtime/rooms';
+import type { Tables } from '../../schema/tables';
+import { listFieldChanges, recordAuditEntries } from '../audit/entries';
+
+export async function createCompanySettings(
+  db: Context['db'],
+  settings: Insertable<Tables['companies']>,
+): Promise<void> {
+  await db.insertInto('companies').values(settings).execute();
+}
+
+export async function updateCompany(context: UserContext, changes: CompanyChanges): Promise<Company> {
+  const current = await context.db
+    .selectFrom('companies')
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const fieldChanges = listFieldChanges(current, changes);
+  if (fieldChanges.length > 0) {
+    await context.db.updateTable('companies').set(changes).execute();
+    await recordAuditEntries(
+      context,
+      fieldChanges.map((details) => ({ action: 'settings_changed', details })),
+    );
+    publishChange(context, 'company', ['settings']);
+  }
+  return { ...context.company, ...current, ...changes };
+}

@@ -1,0 +1,7 @@
+import type { settingsEndpoints } from '@parvis/core/api/settings';
+import type { Routes } from '../../platform/http/routeTypes';
+import { updateCompany } from './company';
+
+export const settingsRoutes: Routes<typeof settingsEndpoints> = {
+  'PATCH /company': (context, { body }) => updateCompany(context, body),
+};

@@ -1,0 +1,73 @@
+import pg from 'pg';
+import { StartupError } from '../errors';
+
+const applicationRole = 'parvis_app';
+const connectionTimeoutMs = 10_000;
+
+const { builtins } = pg.types;
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+
+async function bypassesRowSecurity(client: pg.ClientBase): Promise<boolean> {
+  const result = await client.query(
+    'select from pg_roles where rolname = current_user and (rolsuper or rolbypassrls)',
+  );
+  return result.rowCount === 1;
+}
+
+async function createApplicationRole(client: pg.ClientBase): Promise<void> {
+  await client.query(`
+    do $$ begin
+      perform pg_advisory_xact_lock(hashtext('${applicationRole}'));
+      begin
+        create role ${applicationRole} nologin role current_user;
+      exception when duplicate_object or unique_violation then null;
+      end;
+      execute format('grant create on database %I to ${applicationRole}', current_database());
+      grant all on schema public to ${applicationRole};
+    end $$`);
+}
+
+/** Returns the role to assume on each connection: `none`, unless the login bypasses row-level security. */
+async function prepareRole(databaseUrl: string): Promise<string> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: connectionTimeoutMs,
+  });
+  try {
+    await client.connect();
+    if (!(await bypassesRowSecurity(client))) return 'none';
+    await createApplicationRole(client);
+    await client.query(`set role ${applicationRole}`);
+    if (await bypassesRowSecurity(client))
+      throw new Error(`role ${applicationRole} bypasses row-level security`);
+    return applicationRole;
+  } catch (error) {
+    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
+    throw new StartupError(`Cannot use the database at DATABASE_URL. ${String(cause)}`);
+  } finally {
+    await client.end();
+  }
+}
+
+// A broken connection fails its pending query and leaves the pool. Without a listener it ends the process.
+function ignoreConnectionError(): void {}
+
+export async function createPool(databaseUrl: string): Promise<pg.Pool> {
+  const role = await prepareRole(databaseUrl);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: connectionTimeoutMs,
+    // Idle connections keep their prepared statements.
+    idleTimeoutMillis: 10 * 60_000,
+    max: 14,
+    keepAlive: true,
+    types,
+    options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off`,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}

@@ -1,0 +1,49 @@
+import { bytesPerMegabyte, limits } from '@parvis/core/rules/limits';
+import { create as createContentDisposition } from 'content-disposition';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import parseRange from 'range-parser';
+import { ApiError } from '../errors';
+
+export type Download = {
+  contentType: string;
+  bytes: Buffer;
+  /** Makes a browser save the file instead of showing it. */
+  fileName?: string;
+  /** Lets the same session's browser reuse the bytes for an hour. */
+  cacheable?: boolean;
+};
+
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = await request.file({
+      limits: { fileSize: limits.fileMegabytes * bytesPerMegabyte, files: 1, fields: 10 },
+    });
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError('file_too_large', { megabytes: limits.fileMegabytes });
+    }
+  }
+  throw new ApiError('file_required');
+}
+
+export function sendDownload(
+  reply: FastifyReply,
+  { contentType, bytes, fileName, cacheable }: Download,
+): FastifyReply {
+  const rangeHeader = reply.request.headers.range;
+  const ranges = rangeHeader ? parseRange(bytes.length, rangeHeader, { combine: true }) : [];
+  if (ranges === -1) return reply.status(416).header('content-range', `bytes */${bytes.length}`).send();
+
+  reply.type(contentType).header('accept-ranges', 'bytes');
+  if (fileName) reply.header('content-disposition', createContentDisposition(fileName));
+  if (cacheable)
+    reply.header('cache-control', 'private, max-age=3600').header('vary', 'authorization, origin');
+
+  const [range] = Array.isArray(ranges) && ranges.length === 1 ? ranges : [];
+  if (!range) return reply.send(bytes);
+  return reply
+    .status(206)
+    .header('content-range', `bytes ${range.start}-${range.end}/${bytes.length}`)
+    .send(bytes.subarray(range.start, range.end + 1));
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { limits } from '@parvis/core/rules/limits';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { ApiError, createNotFoundError, RateLimitError } from '../errors';
+import type { Settings } from '../settings';
+import { sendError } from './errorHandler';
+import { createLoggerOptions } from './logging';
+import { createTransportCheck } from './transport';
+
+async function registerSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        scriptSrc: ["'self'"],
+        // react-native-web creates its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  if (settings.corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
+  }
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { ttl }) => new RateLimitError(Math.ceil(ttl / 1000)),
+  });
+
+  const isTransportAllowed = createTransportCheck(settings);
+  app.addHook('onRequest', (request, _reply, done) => {
+    const isAllowed = request.url === '/health' || isTransportAllowed(request.raw);
+    done(isAllowed ? undefined : new ApiError('https_required'));
+  });
+}
+
+/** Many HTTP clients send a JSON content type on a POST that has no body. */
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+}
+
+async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Parvis', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', () => app.swagger());
+}
+
+export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
+  const app: FastifyInstance = Fastify({
+    ...(settings.tls && { https: settings.tls }),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: limits.jsonBodyKilobytes * 1024,
+    requestTimeout: 5 * 60_000,
+    logger: createLoggerOptions(settings.logLevel),
+    genReqId: () => randomUUID(),
+    frameworkErrors: sendError,
+  });
+  // Serializing through the response schema drops every field that the contract does not declare.
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(createNotFoundError(), request, reply));
+  acceptEmptyJsonBody(app);
+
+  await registerSecurity(app, settings);
+  await app.register(multipart);
+  await registerOpenApi(app);
+  app.get('/health', () => ({ status: 'ok' }));
+  return app;
+}

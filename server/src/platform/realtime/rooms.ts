@@ -1,0 +1,28 @@
+import type { Topic } from '@parvis/core/api/socket';
+import type { Context } from '../context';
+
+/** Starts with the company's id, because client-chosen ids are unique only within a company. */
+export function getRoomName(context: Pick<Context, 'company'>, kind: string, id = ''): string {
+  return `${context.company.id}:${kind}:${id}`;
+}
+
+/** Tells the given users, or the whole company, to refetch `topics` once the transaction commits. */
+export function publishChange(
+  context: Context,
+  audience: readonly string[] | 'company',
+  topics: Topic[],
+): void {
+  const rooms =
+    audience === 'company'
+      ? [getRoomName(context, 'company')]
+      : audience.map((userId) => getRoomName(context, 'user', userId));
+  // Socket.IO treats an empty list of rooms as every socket.
+  if (rooms.length === 0) return;
+  context.afterCommit(() => context.services.sockets.to(rooms).emit('data:changed', topics));
+}
+
+export function closeSockets(context: Context, kind: 'user' | 'session', id: string): void {
+  context.afterCommit(() =>
+    context.services.sockets.in(getRoomName(context, kind, id)).disconnectSockets(true),
+  );
+}

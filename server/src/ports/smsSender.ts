@@ -1,0 +1,4 @@
+export type SmsSender = {
+  /** `phone` is the number as HR entered it. */
+  send(phone: string, text: string): Promise<void>;
+};

@@ -1,0 +1,61 @@
+import type { AddressInfo } from 'node:net';
+import { jobs, routes } from './modules/registry';
+import { stopChildWorkers } from './platform/childWorker';
+import type { Clock, Services } from './platform/context';
+import { migrateDatabase } from './platform/database/migrations';
+import { createPool } from './platform/database/pool';
+import { createDatabase } from './platform/database/queryBuilder';
+import { StartupError } from './platform/errors';
+import { registerContractRoutes } from './platform/http/contractRoutes';
+import { createHttpServer } from './platform/http/httpServer';
+import { registerWebApp } from './platform/http/webApp';
+import { createJobQueue } from './platform/jobs';
+import { createSocketServer, requireSocketAuthentication } from './platform/realtime/socketServer';
+import type { Settings } from './platform/settings';
+import { createSmtpMailer } from './platform/smtp';
+import type { Providers } from './ports/providers';
+
+export type ServerOptions = Providers & { clock?: Clock };
+export type RunningServer = { port: number; services: Services; stop: () => Promise<void> };
+
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { clock = () => new Date(), ...providers } = options;
+  const pool = await createPool(settings.databaseUrl);
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const app = await createHttpServer(settings);
+  const services: Services = {
+    settings,
+    database,
+    clock,
+    providers,
+    logger: app.log,
+    mailer: createSmtpMailer(settings),
+    sockets: createSocketServer(settings),
+    jobQueue: createJobQueue(pool),
+  };
+  registerContractRoutes(app, services, routes);
+  await registerWebApp(app);
+  requireSocketAuthentication(services);
+  services.sockets.attach(app.server);
+  await services.jobQueue.start(services, jobs);
+
+  await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
+    throw new StartupError(
+      `Cannot listen on HOST ${settings.host} and PORT ${settings.port}. ${String(error)}`,
+    );
+  });
+
+  async function stopServer(): Promise<void> {
+    // Closing the transports, unlike disconnecting the sockets, makes the clients reconnect.
+    services.sockets.engine.close();
+    await app.close();
+    await services.jobQueue.stop();
+    await stopChildWorkers();
+    services.mailer.close();
+    await database.destroy();
+  }
+
+  return { port: (app.server.address() as AddressInfo).port, services, stop: stopServer };
+}
