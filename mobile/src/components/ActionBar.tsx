@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '../lib/connectivity';
+import { useTaskRunner } from '../lib/taskRunner';
+import { sizes, space } from '../theme';
+import { Button, type ButtonVariant } from './Button';
+import { type Confirmation, ConfirmDialog } from './ConfirmDialog';
+import { Column, Row } from './Flex';
+import type { IconType } from './Icon';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+export type Action = {
+  label: string;
+  /** A returned promise keeps the button busy, and its rejection is shown above the buttons. */
+  run: () => unknown;
+  icon?: IconType;
+  variant?: ButtonVariant;
+  confirmation?: Confirmation;
+  disabled?: boolean;
+  /** Actions are disabled while offline unless this is set. */
+  worksOffline?: boolean;
+};
+
+/** `false` entries are skipped, so a list can read `[canEdit && { … }]`. */
+export type Actions = (Action | false)[];
+
+/** `compact` fits three buttons inside a card on a phone. */
+type Props = { actions: Actions; compact?: boolean };
+
+export function ActionBar({ actions, compact }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { runTask, runningTaskName, error } = useTaskRunner();
+  const [actionToConfirm, setActionToConfirm] = useState<Action | null>(null);
+  const visibleActions = actions.filter((action) => action !== false);
+
+  function runAction(action: Action): void {
+    setActionToConfirm(null);
+    runTask(action.label, action.run);
+  }
+
+  function isBlockedOffline(action: Action): boolean {
+    return !isOnline && !action.worksOffline;
+  }
+
+  return (
+    <Column gap="sm">
+      {error && <Notice tone="danger" message={error.message} />}
+      {visibleActions.some(isBlockedOffline) && (
+        <Text variant="caption" color="mutedText" centered>
+          {t('Some actions need a connection.')}
+        </Text>
+      )}
+      <Row wrap>
+        {visibleActions.map((action) => (
+          <Button
+            key={action.label}
+            label={action.label}
+            icon={action.icon}
+            variant={action.variant}
+            busy={runningTaskName === action.label}
+            disabled={action.disabled === true || runningTaskName !== null || isBlockedOffline(action)}
+            onPress={() => (action.confirmation ? setActionToConfirm(action) : runAction(action))}
+            style={compact ? styles.compactButton : styles.button}
+          />
+        ))}
+      </Row>
+      {actionToConfirm?.confirmation && (
+        <ConfirmDialog
+          {...actionToConfirm.confirmation}
+          confirmLabel={actionToConfirm.label}
+          variant={actionToConfirm.variant}
+          onConfirm={() => runAction(actionToConfirm)}
+          onCancel={() => setActionToConfirm(null)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minHeight: sizes.control },
+  compactButton: { flexGrow: 1, gap: 6, paddingHorizontal: space.sm },
+});

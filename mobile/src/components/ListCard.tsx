@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createStyleHook, useColors } from '../context/PreferencesContext';
+import { radius, space, type Tone, toneColors } from '../theme';
+import { Row } from './Flex';
+import { Touchable } from './Touchable';
+
+type Props = {
+  children: ReactNode;
+  onPress?: () => void;
+  /** Draws a coloured start edge. */
+  edgeTone?: Tone;
+  /** `leading` and `footer` sit outside the pressable area, so they can hold controls of their own. */
+  leading?: ReactNode;
+  footer?: ReactNode;
+};
+
+export function ListCard({ children, onPress, edgeTone, leading, footer }: Props): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const bodyStyle = [styles.body, Boolean(leading) && styles.bodyAfterLeading];
+  return (
+    <View style={styles.card}>
+      {edgeTone && <View style={[styles.edge, { backgroundColor: colors[toneColors[edgeTone].solid] }]} />}
+      <Row gap="none">
+        {leading}
+        {onPress ? (
+          <Touchable onPress={onPress} style={bodyStyle}>
+            {children}
+          </Touchable>
+        ) : (
+          <View style={bodyStyle}>{children}</View>
+        )}
+      </Row>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    card: {
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.md,
+      backgroundColor: colors.surface,
+    },
+    edge: { position: 'absolute', start: 0, top: 0, bottom: 0, width: 4 },
+    body: { flex: 1, gap: space.sm, padding: space.md, outlineOffset: -2 },
+    bodyAfterLeading: { paddingStart: 0 },
+    footer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  }),
+);

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useColors } from '../context/PreferencesContext';
+import { type ColorName, typography } from '../theme';
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  centered?: boolean;
+  grow?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  grow,
+  style,
+  ...props
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        styles.shrink,
+        centered && styles.centered,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  shrink: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { validateLineSubmission } from '@parvis/core/rules/expenses';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { appearanceByCategory, labelByLineFlag } from '../../config/expenses';
+import { useProfile } from '../../context/ProfileContext';
+import { useFormatters } from '../../lib/formatters';
+import { getUnsentReceipt, hasReceipt, type LocalLine } from '../../services/expenseLines';
+import { FailedEntryActions } from '../FailedEntryActions';
+import { Column, Row } from '../Flex';
+import { IconWell } from '../Icon';
+import { ListCard } from '../ListCard';
+import { LocalStatePill } from '../LocalStatePill';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { ReceiptThumbnail, thumbnailSize } from './ReceiptThumbnail';
+
+export function LinePills({ line }: { line: LocalLine }): ReactNode {
+  const { t } = useTranslation();
+  if (!line.entry && line.paidWith === 'own' && line.flags.length === 0) return null;
+  return (
+    <Row gap="xs" wrap>
+      {line.entry && <LocalStatePill state={line.entry.state} />}
+      {line.paidWith === 'card' && <Pill label={t('Company card')} tone="primary" />}
+      {line.flags.map((flag) => (
+        <Pill key={flag} label={t(labelByLineFlag[flag])} tone="warning" />
+      ))}
+    </Row>
+  );
+}
+
+type Props = { line: LocalLine; leading?: ReactNode };
+
+export function LineCard({ line, leading }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { company } = useProfile();
+  const { formatMoney, formatPlainDate, formatViolation } = useFormatters();
+  const category = appearanceByCategory[line.category];
+  const violation = line.editable
+    ? validateLineSubmission({ ...line, hasReceipt: hasReceipt(line) }, company)
+    : null;
+
+  function openLine(): void {
+    navigation.navigate('ExpenseLine', { id: line.id, ...(line.reportId && { reportId: line.reportId }) });
+  }
+
+  const footer = line.entry?.state === 'failed' && (
+    <FailedEntryActions entry={line.entry} onEdit={openLine} />
+  );
+  return (
+    <ListCard
+      onPress={openLine}
+      leading={leading}
+      footer={footer}
+      edgeTone={violation ? 'danger' : undefined}
+    >
+      <Row>
+        {hasReceipt(line) ? (
+          <ReceiptThumbnail url={line.receiptUrl} file={getUnsentReceipt(line)} />
+        ) : (
+          <IconWell icon={category.icon} size={thumbnailSize} />
+        )}
+        <Column gap="xs" grow>
+          <Row align="flex-start">
+            <Text variant="strong" numberOfLines={2} grow>
+              {line.merchant}
+            </Text>
+            <Text variant="title">{formatMoney(line.amountCents, line.currency)}</Text>
+          </Row>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="caption" color="mutedText">
+              {formatPlainDate(line.date)} · {t(category.label)}
+            </Text>
+            {line.currency !== company.currency && line.convertedCents !== null && (
+              <Text variant="caption" color="mutedText">
+                {formatMoney(line.convertedCents, company.currency)}
+              </Text>
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <LinePills line={line} />
+      {violation && (
+        <Text variant="captionStrong" color="dangerText">
+          {formatViolation(violation)}
+        </Text>
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,81 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bell from 'lucide-react-native/icons/bell';
+import Menu from 'lucide-react-native/icons/menu';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '../components/Avatar';
+import { CountBadge } from '../components/CountBadge';
+import { Row } from '../components/Flex';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStyleHook } from '../context/PreferencesContext';
+import { useProfile } from '../context/ProfileContext';
+import { useIsWide } from '../lib/layout';
+import { useUnreadCount } from '../services/notifications';
+import { sizes, space } from '../theme';
+import { useMenu } from './menu';
+import { OfflineBanner } from './OfflineBanner';
+import { PreferenceToggles } from './PreferenceToggles';
+
+function HeaderShortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openEntry } = useMenu();
+  const profile = useProfile();
+  const unreadCount = useUnreadCount();
+  return (
+    <>
+      <PreferenceToggles />
+      <IconButton
+        icon={Bell}
+        label={t('Notifications, {{unreadCount}} unread', { unreadCount })}
+        onPress={() => openEntry('Notifications')}
+      >
+        <CountBadge count={unreadCount} style={styles.badge} />
+      </IconButton>
+      <Touchable aria-label={t('My profile')} onPress={() => openEntry('Profile')} style={styles.avatar}>
+        <Avatar person={profile} size={32} />
+      </Touchable>
+    </>
+  );
+}
+
+type Props = { title: string; onBack?: () => void; action?: ReactNode };
+
+export function Header({ title, onBack, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const { openSidebar } = useMenu();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <Row gap="none" style={[styles.bar, isWide && styles.wideBar]}>
+        {onBack && <IconButton icon={ArrowLeft} color="text" label={t('Back')} onPress={onBack} />}
+        {!onBack && !isWide && (
+          <IconButton icon={Menu} color="text" label={t('Menu')} onPress={openSidebar} />
+        )}
+        <Text role="heading" aria-level={1} variant="title" numberOfLines={1} grow style={styles.title}>
+          {title}
+        </Text>
+        {action}
+        {(isWide || !onBack) && <HeaderShortcuts />}
+      </Row>
+      <OfflineBanner />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+    bar: { minHeight: sizes.header, paddingHorizontal: space.xs },
+    wideBar: { paddingHorizontal: space.md },
+    title: { paddingStart: space.xs },
+    badge: { position: 'absolute', top: 2, start: 22 },
+    avatar: { alignItems: 'center', justifyContent: 'center' },
+  }),
+);

@@ -1,0 +1,133 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from '../components/Flex';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Logo } from '../components/Logo';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStyleHook } from '../context/PreferencesContext';
+import { useProfile } from '../context/ProfileContext';
+import { radius, sizes, space } from '../theme';
+import { type MenuEntry, useMenu } from './menu';
+
+function SidebarLink({ entry }: { entry: MenuEntry }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { activeName, openEntry } = useMenu();
+  const isActive = entry.name === activeName;
+  const color = isActive ? 'primaryText' : 'secondaryText';
+  const activeStyle = entry.inHrGroup ? styles.activeChildLink : styles.activeLink;
+  return (
+    <Touchable
+      role="link"
+      aria-current={isActive ? 'page' : undefined}
+      onPress={() => openEntry(entry.name)}
+      style={[styles.link, isActive && activeStyle]}
+    >
+      {isActive && <View style={styles.activeBar} />}
+      <Icon icon={entry.icon} color={color} size={entry.inHrGroup ? 18 : 22} />
+      <Text variant={isActive ? 'strong' : 'label'} color={color} grow>
+        {t(entry.title)}
+      </Text>
+    </Touchable>
+  );
+}
+
+type Props = { onClose?: () => void };
+
+export function Sidebar({ onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { company } = useProfile();
+  const { entries } = useMenu();
+  const hrEntries = entries.filter((entry) => entry.inHrGroup);
+  return (
+    <View
+      role="navigation"
+      aria-label={t('Menu')}
+      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <Row style={styles.brand}>
+        <Logo size={36} />
+        <Column gap="none" grow>
+          <Text variant="title">Parvis</Text>
+          <Text variant="caption" color="mutedText" numberOfLines={1}>
+            {company.name}
+          </Text>
+        </Column>
+        {onClose && <IconButton icon={X} label={t('Close')} onPress={onClose} />}
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {entries
+          .filter((entry) => !entry.inHrGroup)
+          .map((entry) => (
+            <SidebarLink key={entry.name} entry={entry} />
+          ))}
+        {hrEntries.length > 0 && (
+          <>
+            <View style={styles.link}>
+              <Icon icon={ShieldCheck} size={22} />
+              <Text variant="label" color="secondaryText">
+                {t('Human resources')}
+              </Text>
+            </View>
+            <View style={styles.group}>
+              {hrEntries.map((entry) => (
+                <SidebarLink key={entry.name} entry={entry} />
+              ))}
+            </View>
+          </>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    sidebar: {
+      width: sizes.sidebar,
+      borderEndWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    brand: {
+      minHeight: sizes.header + 1,
+      paddingStart: space.lg,
+      paddingEnd: space.xs,
+      borderBottomWidth: 1,
+      borderColor: colors.border,
+    },
+    links: { padding: 12 },
+    link: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: space.md,
+      borderRadius: radius.md,
+    },
+    activeLink: { backgroundColor: colors.primaryFill },
+    activeChildLink: { backgroundColor: colors.surface },
+    activeBar: {
+      position: 'absolute',
+      start: 0,
+      width: 3,
+      height: 24,
+      borderRadius: radius.xs,
+      backgroundColor: colors.primary,
+    },
+    group: {
+      marginStart: space.md,
+      padding: space.xs,
+      borderRadius: radius.md,
+      backgroundColor: colors.primaryFill,
+    },
+  }),
+);

@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+import type { DownloadedFile, LocalFile } from './localFile';
+
+// The system may purge the cache directory, but never the document directory.
+const outboxDirectory = new Directory(Paths.document, 'outbox');
+const downloadDirectory = new Directory(Paths.cache, 'downloads');
+
+/** Keeps a copy of `file` until `deleteRetainedFile`. */
+export async function retainFile(file: LocalFile): Promise<void> {
+  outboxDirectory.create({ idempotent: true });
+  const destination = new File(outboxDirectory, file.id);
+  if (!destination.exists) await new File(file.uri).copy(destination);
+}
+
+/** The URI is rebuilt each time because iOS moves the app's directories on an update. */
+export function getRetainedFileUri(fileId: string): Promise<string> {
+  return Promise.resolve(new File(outboxDirectory, fileId).uri);
+}
+
+export function deleteRetainedFile(fileId: string): Promise<void> {
+  const file = new File(outboxDirectory, fileId);
+  if (file.exists) file.delete();
+  return Promise.resolve();
+}
+
+export function toFormPart({ id, uri, contentType }: LocalFile): Promise<Blob> {
+  // React Native's FormData streams a file from this descriptor, which the DOM types do not know.
+  return Promise.resolve({ uri, name: id, type: contentType } as unknown as Blob);
+}
+
+export async function saveDownload({ name, bytes, contentType }: DownloadedFile): Promise<void> {
+  downloadDirectory.create({ idempotent: true });
+  const file = new File(downloadDirectory, name.replace(/[\\/:*?"<>|#%]/g, '-'));
+  file.write(new Uint8Array(bytes));
+  await shareAsync(file.uri, { mimeType: contentType.split(';')[0] });
+}
+
+export async function clearCachedFiles(): Promise<void> {
+  if (downloadDirectory.exists) downloadDirectory.delete();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}

@@ -1,0 +1,82 @@
+import { CameraView } from 'expo-camera';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../../components/Flex';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStyleHook } from '../../context/PreferencesContext';
+import { preparePhoto } from '../../lib/filePickers';
+import type { LocalFile } from '../../lib/localFile';
+import { useTaskRunner } from '../../lib/taskRunner';
+import { radius, space } from '../../theme';
+
+type Props = { onCapture: (photo: LocalFile) => void; onClose: () => void };
+
+/** Render it only once camera permission is granted. */
+export function CameraModal({ onCapture, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const camera = useRef<CameraView>(null);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const { runTask, runningTaskName, error } = useTaskRunner();
+
+  async function capturePhoto(): Promise<void> {
+    const picture = await camera.current?.takePictureAsync();
+    if (!picture) return;
+    onCapture(await preparePhoto(picture));
+    onClose();
+  }
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('Camera')} onRequestClose={onClose}>
+      <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Row style={styles.topBar}>
+          <IconButton icon={X} color="onPrimary" label={t('Close')} onPress={onClose} />
+          <Text variant="label" color="onPrimary">
+            {t('Fit the whole receipt in the frame')}
+          </Text>
+        </Row>
+        <CameraView
+          ref={camera}
+          facing="back"
+          onCameraReady={() => setStatus('ready')}
+          onMountError={() => setStatus('failed')}
+          style={styles.preview}
+        />
+        {(status === 'failed' || error !== null) && (
+          <Notice tone="danger" message={t('The camera is not responding. You can still use the gallery.')} />
+        )}
+        <Touchable
+          aria-label={t('Take the photo')}
+          disabled={status !== 'ready' || runningTaskName !== null}
+          onPress={() => runTask('capture', capturePhoto)}
+          style={styles.shutter}
+        />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.black },
+    topBar: { padding: space.sm },
+    preview: { flex: 1 },
+    shutter: {
+      alignSelf: 'center',
+      width: 72,
+      height: 72,
+      margin: space.lg,
+      borderWidth: 5,
+      borderColor: colors.primary,
+      borderRadius: radius.full,
+      backgroundColor: colors.onPrimary,
+    },
+  }),
+);

@@ -1,0 +1,38 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { loadLazily, type ScreenDefinitions } from '../screenDefinition';
+
+function importArea(): Promise<typeof import('../../screens/expenses')> {
+  return import('../../screens/expenses');
+}
+
+export const expenseScreens = {
+  Expenses: {
+    path: 'expenses',
+    title: 'Expenses',
+    component: loadLazily(importArea, 'ExpensesScreen'),
+    menu: { icon: ReceiptText, order: 30, inTabBar: true },
+  },
+  Approvals: {
+    path: 'approvals',
+    title: 'Approvals',
+    component: loadLazily(importArea, 'ReportQueueScreen'),
+    access: 'reviewer',
+    menu: { icon: ClipboardCheck, order: 35 },
+  },
+  NewExpense: {
+    path: 'expenses/new',
+    title: 'New expense',
+    component: loadLazily(importArea, 'NewLineScreen'),
+  },
+  ExpenseLine: {
+    path: 'expense-lines/:id',
+    title: 'Expense',
+    component: loadLazily(importArea, 'LineScreen'),
+  },
+  ExpenseReport: {
+    path: 'expense-reports/:id',
+    title: 'Expense report',
+    component: loadLazily(importArea, 'ReportScreen'),
+  },
+} satisfies ScreenDefinitions;

@@ -1,0 +1,60 @@
+import type { ExpenseLine } from '@parvis/core/api/expenses';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../components/DetailRow';
+import { LinePills } from '../../components/expenses/LineCard';
+import { ReceiptPages } from '../../components/expenses/ReceiptPages';
+import { appearanceByCategory, labelByPaymentMethod, labelByRateSource } from '../../config/expenses';
+import { useProfile } from '../../context/ProfileContext';
+import { useFormatters } from '../../lib/formatters';
+import { useFileDownloader } from '../../services/files';
+import { DetailHead } from '../../templates/DetailHead';
+import { ScrollPage } from '../../templates/ScrollPage';
+
+type Props = { line: ExpenseLine };
+
+export function LineDetail({ line }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const { formatMoney, formatNumber, formatPlainDate } = useFormatters();
+  const downloadFile = useFileDownloader();
+  const { receiptUrl, rateSource, convertedCents } = line;
+  return (
+    <ScrollPage
+      actions={[
+        receiptUrl !== null && {
+          label: t('Download the receipt'),
+          icon: Download,
+          variant: 'secondary',
+          run: () => downloadFile(receiptUrl, `${t('Receipt')} ${line.date}`),
+        },
+      ]}
+    >
+      <DetailHead
+        title={line.merchant}
+        amount={formatMoney(line.amountCents, line.currency)}
+        status={<LinePills line={line} />}
+      >
+        <DetailRow label={t('Date')} value={formatPlainDate(line.date)} />
+        <DetailRow label={t('Category')} value={t(appearanceByCategory[line.category].label)} />
+        <DetailRow label={t('Paid with')} value={t(labelByPaymentMethod[line.paidWith])} />
+        {rateSource !== null && convertedCents !== null && (
+          <>
+            <DetailRow label={t('Converted amount')} value={formatMoney(convertedCents, company.currency)} />
+            <DetailRow
+              label={t(labelByRateSource[rateSource])}
+              value={`1 ${company.currency} = ${formatNumber(Number(line.rate))} ${line.currency}`}
+            />
+          </>
+        )}
+        {line.vatCents !== null && (
+          <DetailRow label={t('VAT')} value={formatMoney(line.vatCents, line.currency)} />
+        )}
+        {line.note !== '' && <DetailRow label={t('Note')} value={line.note} />}
+        {receiptUrl === null && <DetailRow label={t('Receipt')} value={t('None')} />}
+      </DetailHead>
+      {receiptUrl !== null && <ReceiptPages source={{ url: receiptUrl, pageCount: line.receiptPageCount }} />}
+    </ScrollPage>
+  );
+}

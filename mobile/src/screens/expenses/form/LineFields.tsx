@@ -1,0 +1,127 @@
+import { parseAmount, validateAmount, validateOptionalAmount } from '@parvis/core/rules/amounts';
+import {
+  expenseCategories,
+  type LineConversion,
+  validateExpenseDate,
+  validateLineLimit,
+  validatePositiveAmount,
+  validateVat,
+} from '@parvis/core/rules/expenses';
+import { validatePlainDate } from '@parvis/core/rules/dates';
+import { limits } from '@parvis/core/rules/limits';
+import { currencies } from '@parvis/core/rules/money';
+import { validateLength, validateRequiredText } from '@parvis/core/rules/text';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AmountField } from '../../../components/fields/AmountField';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { DateField } from '../../../components/fields/DateField';
+import { SelectField } from '../../../components/fields/SelectField';
+import { TextField } from '../../../components/fields/TextField';
+import { Column, Row } from '../../../components/Flex';
+import { Notice } from '../../../components/Notice';
+import { SectionCard } from '../../../components/SectionCard';
+import { appearanceByCategory, labelByLineFlag, labelByRateSource } from '../../../config/expenses';
+import { useCompanyToday, useProfile } from '../../../context/ProfileContext';
+import { useFormatters } from '../../../lib/formatters';
+import { useField } from '../../../lib/forms';
+import type { LineValues } from './lineValues';
+
+const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, description: name }));
+
+function ConversionNotice({
+  conversion,
+  currency,
+}: {
+  conversion: LineConversion;
+  currency: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const { formatMoney, formatNumber } = useFormatters();
+  const { convertedCents, rate, rateSource, rateFlag } = conversion;
+  if (!convertedCents || !rateSource) return null;
+  const rateLabel = t(rateFlag ? labelByLineFlag[rateFlag] : labelByRateSource[rateSource]);
+  return (
+    <Notice
+      tone={rateFlag ? 'warning' : 'primary'}
+      title={t('Counts as {{amount}}', { amount: formatMoney(convertedCents, company.currency) })}
+      message={`${rateLabel} · 1 ${company.currency} = ${formatNumber(Number(rate))} ${currency}`}
+    />
+  );
+}
+
+type Props = { form: UseFormReturn<LineValues>; conversion: LineConversion };
+
+export function LineFields({ form, conversion }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const today = useCompanyToday();
+
+  const merchant = useField(form, 'merchant', (text) => validateRequiredText(text, limits.nameLength));
+  const amount = useField(
+    form,
+    'amount',
+    (text, values) =>
+      validateAmount(text, values.currency, validatePositiveAmount) ??
+      validateLineLimit(conversion.convertedCents, company),
+  );
+  const currency = useField(form, 'currency');
+  const isForeign = currency.value !== company.currency;
+  const charged = useField(form, 'charged', (text) =>
+    isForeign ? validateOptionalAmount(text, company.currency, validatePositiveAmount) : null,
+  );
+  const date = useField(
+    form,
+    'date',
+    (value) => validatePlainDate(value) ?? validateExpenseDate(value, today),
+  );
+  const category = useField(form, 'category');
+  const vat = useField(form, 'vat', (text, values) =>
+    validateOptionalAmount(text, values.currency, (cents) =>
+      validateVat(cents, parseAmount(values.amount, values.currency).cents ?? Infinity),
+    ),
+  );
+  const note = useField(form, 'note', (text) => validateLength(text, limits.noteLength));
+
+  const categoryOptions = expenseCategories.map((value) => ({
+    value,
+    label: t(appearanceByCategory[value].label),
+    icon: appearanceByCategory[value].icon,
+  }));
+  const chargedHint = conversion.rateSource
+    ? t('Optional. Enter it to be repaid exactly what your bank charged.')
+    : t('No exchange rate is known for this date, so this is needed to submit.');
+  return (
+    <SectionCard>
+      <TextField {...merchant} label={t('Merchant')} autoCapitalize="words" />
+      <Row align="flex-start">
+        <Column grow>
+          <AmountField {...amount} label={t('Amount')} />
+        </Column>
+        <View style={styles.currency}>
+          <SelectField {...currency} label={t('Currency')} options={currencyOptions} />
+        </View>
+      </Row>
+      <ConversionNotice conversion={conversion} currency={currency.value} />
+      {isForeign && (
+        <AmountField
+          {...charged}
+          label={t('Amount charged')}
+          currency={company.currency}
+          hint={chargedHint}
+        />
+      )}
+      <DateField {...date} label={t('Date')} />
+      <ChoiceField {...category} label={t('Category')} options={categoryOptions} />
+      <AmountField {...vat} label={t('VAT included (optional)')} currency={currency.value} />
+      <TextField {...note} label={t('Note (optional)')} lineCount={2} />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  currency: { width: '36%', maxWidth: 160 },
+});

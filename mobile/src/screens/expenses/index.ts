@@ -1,0 +1,4 @@
+export { ExpensesScreen } from './ExpensesScreen';
+export { LineScreen, NewLineScreen } from './LineScreen';
+export { ReportQueueScreen } from './ReportQueueScreen';
+export { ReportScreen } from './ReportScreen';

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../components/ActionBar';
+import { Avatar } from '../../components/Avatar';
+import { DetailRow } from '../../components/DetailRow';
+import { Column } from '../../components/Flex';
+import { Pill } from '../../components/Pill';
+import { SectionCard } from '../../components/SectionCard';
+import { Text } from '../../components/Text';
+import { labelByRole } from '../../config/people';
+import { useProfile } from '../../context/ProfileContext';
+import { pickPhotos } from '../../lib/filePickers';
+import { useSession } from '../../lib/session';
+import { useProfileUpdater } from '../../services/profile';
+
+export function IdentityCard(): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const { uploadFile } = useSession();
+  const updateProfile = useProfileUpdater();
+
+  async function changePhoto(): Promise<void> {
+    const [photo] = await pickPhotos();
+    if (photo) await updateProfile({ photoId: (await uploadFile(photo)).id });
+  }
+
+  return (
+    <SectionCard>
+      <Column gap="sm" align="center">
+        <Avatar person={profile} size={88} />
+        <Text role="heading" aria-level={2} variant="heading" centered>
+          {profile.name}
+        </Text>
+        <Pill label={t(labelByRole[profile.role])} tone="primary" />
+      </Column>
+      <DetailRow label={t('Work e-mail')} value={profile.email} />
+      {profile.department !== '' && <DetailRow label={t('Department')} value={profile.department} />}
+      <DetailRow label={t('Reports to')} value={profile.managerName ?? t('No manager')} />
+      <ActionBar
+        actions={[
+          {
+            label: profile.photoUrl ? t('Change photo') : t('Add a photo'),
+            variant: 'secondary',
+            run: changePhoto,
+          },
+          profile.photoUrl !== null && {
+            label: t('Remove photo'),
+            variant: 'secondary',
+            confirmation: {
+              title: t('Remove your photo?'),
+              message: t('Colleagues will see your initials instead.'),
+            },
+            run: () => updateProfile({ photoId: null }),
+          },
+        ]}
+      />
+    </SectionCard>
+  );
+}

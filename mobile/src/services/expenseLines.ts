@@ -1,0 +1,146 @@
+import type { ExpenseLine, NewExpenseLine } from '@parvis/core/api/expenses';
+import { convertLine } from '@parvis/core/rules/expenses';
+import { limits } from '@parvis/core/rules/limits';
+import type { CrossRate } from '@parvis/core/rules/money';
+import type { LocalFile } from '../lib/localFile';
+import type { OutboxEntry } from '../lib/outboxStore';
+import { invalidateTopics } from '../lib/queryCache';
+import { type Session, useSession } from '../lib/session';
+import { type ItemQuery, type ListQuery, useApiList, useApiQuery, useApiWriter } from './apiHooks';
+import { useOutboxEntries } from './outbox';
+
+export const lineEntryKind = 'expenseLine';
+
+/** Stored in the outbox: a change to this shape needs a new outbox version. */
+export type LinePayload = {
+  fields: Omit<NewExpenseLine, 'id'>;
+  /** The line may not exist on the server yet. */
+  isNew: boolean;
+  /** `fields` may differ from what the server holds. */
+  isEdited: boolean;
+  /** Only for display until the server answers. */
+  referenceRate: CrossRate | null;
+};
+
+/** A line as the device sees it: the server's copy, with any unsent change applied. */
+export type LocalLine = ExpenseLine & { entry?: OutboxEntry<LinePayload> };
+
+export async function sendLineEntry(
+  { api, queryClient }: Session,
+  { id, payload }: OutboxEntry<LinePayload>,
+): Promise<void> {
+  // The server ignores a repeated create, so an edit follows as a call of its own.
+  if (payload.isNew) await api.call('POST /expense-lines', { body: { ...payload.fields, id } });
+  if (payload.isEdited) await api.call('PATCH /expense-lines/:id', { params: { id }, body: payload.fields });
+  void invalidateTopics(queryClient, ['expenses']);
+}
+
+const emptyLine = {
+  reportId: null,
+  receiptUrl: null,
+  receiptPageCount: 0,
+  note: '',
+  paidWith: 'own',
+  editable: true,
+} as const;
+
+export function applyLineEntry(
+  entry: OutboxEntry<LinePayload>,
+  savedLine: ExpenseLine | undefined,
+  companyCurrency: string,
+): LocalLine {
+  const { referenceRate, fields } = entry.payload;
+  const amounts = {
+    ...fields,
+    referenceRate,
+    vatCents: fields.vatCents ?? null,
+    chargedCents: fields.chargedCents ?? null,
+  };
+  const removedReceipt = fields.receiptId === null && { receiptUrl: null, receiptPageCount: 0 };
+  return {
+    ...emptyLine,
+    flags: [],
+    ...savedLine,
+    ...amounts,
+    ...convertLine(amounts, companyCurrency),
+    ...removedReceipt,
+    id: entry.id,
+    entry,
+  };
+}
+
+export function getUnsentReceipt({ entry, receiptUrl }: LocalLine): LocalFile | null {
+  return entry && (entry.state !== 'sent' || !receiptUrl) ? entry.file : null;
+}
+
+export function hasReceipt(line: LocalLine): boolean {
+  return line.receiptUrl !== null || getUnsentReceipt(line) !== null;
+}
+
+export function isUnsent({ entry }: LocalLine): boolean {
+  return entry !== undefined && entry.state !== 'sent';
+}
+
+/**
+ * Applies the outbox to `savedLines`, which were fetched at `fetchedAt`, and prepends the lines
+ * that are not among them yet and satisfy `belongsInList`.
+ */
+export function useLocalLines(
+  savedLines: ExpenseLine[],
+  fetchedAt: number,
+  belongsInList: (entry: OutboxEntry<LinePayload>) => boolean,
+): LocalLine[] {
+  const { currency } = useSession().user.company;
+  const entries = useOutboxEntries<LinePayload>(lineEntryKind);
+
+  function isAheadOfServer({ sentAt }: OutboxEntry): boolean {
+    return sentAt === undefined || sentAt > fetchedAt;
+  }
+
+  const newLines = entries
+    .filter(
+      (entry) =>
+        isAheadOfServer(entry) && belongsInList(entry) && !savedLines.some(({ id }) => id === entry.id),
+    )
+    .map((entry) => applyLineEntry(entry, undefined, currency));
+  const updatedLines = savedLines.map((line) => {
+    const entry = entries.find(({ id }) => id === line.id);
+    return entry && isAheadOfServer(entry) ? applyLineEntry(entry, line, currency) : { ...line, entry };
+  });
+  return [...newLines.reverse(), ...updatedLines];
+}
+
+export function useUnreportedLines(): ListQuery<ExpenseLine> {
+  const query = { unreported: 'true', limit: limits.pageSize };
+  return useApiList('GET /expense-lines', { query }, { topics: ['expenses'], offline: true });
+}
+
+export function useLine(id: string | null): ItemQuery<ExpenseLine> {
+  return useApiQuery('GET /expense-lines/:id', id ? { params: { id } } : null, {
+    topics: ['expenses', 'approvals'],
+  });
+}
+
+type LineCommands = {
+  saveLine: (id: string, payload: LinePayload, receipt: LocalFile | null) => Promise<void>;
+  deleteLine: (line: LocalLine) => Promise<void>;
+  /** Returns the id of the report that wraps the line. */
+  submitLine: (id: string) => Promise<string>;
+};
+
+export function useLineCommands(): LineCommands {
+  const { outbox } = useSession();
+  const write = useApiWriter(['expenses']);
+  return {
+    saveLine: (id, payload, file) => outbox.enqueueEntry({ id, kind: lineEntryKind, payload, file }),
+    async deleteLine(line) {
+      const isOnlyLocal = isUnsent(line) && line.entry?.payload.isNew;
+      if (!isOnlyLocal) await write('DELETE /expense-lines/:id', { params: { id: line.id } });
+      await outbox.discardEntry(line.id);
+    },
+    async submitLine(id) {
+      await outbox.waitUntilSent(id);
+      return (await write('POST /expense-lines/:id/submit', { params: { id } })).id;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { ActionBar } from '../components/ActionBar';
+import type { ButtonVariant } from '../components/Button';
+import { DiscardChangesDialog } from '../components/ConfirmDialog';
+import { Dialog } from '../components/Dialog';
+import { submitForm } from '../lib/forms';
+
+type Props<Values extends FieldValues> = {
+  title: string;
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  /** The modal closes once this resolves. */
+  onSubmit: (values: Values) => unknown;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+export function FormModal<Values extends FieldValues>({
+  title,
+  form,
+  submitLabel,
+  submitVariant,
+  onSubmit,
+  onClose,
+  children,
+}: Props<Values>): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  async function handleSubmit(): Promise<void> {
+    await submitForm(form, onSubmit);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+      footer={<ActionBar actions={[{ label: submitLabel, variant: submitVariant, run: handleSubmit }]} />}
+    >
+      {children}
+      {isConfirmingClose && (
+        <DiscardChangesDialog onConfirm={onClose} onCancel={() => setIsConfirmingClose(false)} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,122 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Actions } from '../components/ActionBar';
+import { Button } from '../components/Button';
+import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
+import { Column } from '../components/Flex';
+import { Icon } from '../components/Icon';
+import { PullToRefresh } from '../components/PullToRefresh';
+import { getVisibleData, LoadingState, QueryState } from '../components/QueryState';
+import { Touchable } from '../components/Touchable';
+import { createStyleHook } from '../context/PreferencesContext';
+import type { ListQuery } from '../services/apiHooks';
+import { radius, space } from '../theme';
+import { PageFooter, pageStyles } from './PageFooter';
+
+const addButtonSize = 52;
+
+export function loadNextPage(query: ListQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+}
+
+export function NextPageState({ query }: { query: ListQuery<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <LoadingState />;
+  return (
+    query.hasNextPage && (
+      <Button variant="link" label={t('Show more')} onPress={() => void query.fetchNextPage()} />
+    )
+  );
+}
+
+export type ListPageProps<Item> = {
+  query: ListQuery<unknown>;
+  /** Usually `query.data`; a screen may add local items to it. */
+  items: Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: EmptyStateProps | null;
+  /** Scrolls with the list: filters, a search box or other sections. */
+  header?: ReactNode;
+  addButton?: { label: string; onPress: () => void };
+  actions?: Actions;
+  onRefresh?: () => unknown;
+  wide?: boolean;
+  /** Removes the gap between items, for table rows. */
+  dense?: boolean;
+};
+
+export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>): ReactNode {
+  const {
+    query,
+    items,
+    renderItem,
+    empty,
+    header,
+    addButton,
+    actions = [],
+    onRefresh = query.refetch,
+    wide,
+    dense,
+  } = props;
+  const styles = useStyles();
+  const isRefused = query.data !== undefined && getVisibleData(query) === undefined;
+  return (
+    <View style={pageStyles.page}>
+      <View style={pageStyles.page}>
+        <FlatList
+          data={isRefused ? [] : items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item, index }) => (
+            <View style={!dense && styles.item}>{renderItem(item, index)}</View>
+          )}
+          ListHeaderComponent={
+            header === undefined ? null : <Column style={!dense && styles.header}>{header}</Column>
+          }
+          ListEmptyComponent={
+            <QueryState query={query}>{() => empty && <EmptyState {...empty} />}</QueryState>
+          }
+          ListFooterComponent={<NextPageState query={query} />}
+          onEndReached={() => loadNextPage(query)}
+          onEndReachedThreshold={1}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+          tabIndex={0}
+          contentContainerStyle={[
+            pageStyles.column,
+            wide && pageStyles.wideColumn,
+            addButton && styles.clearOfAddButton,
+          ]}
+        />
+        {addButton && (
+          <Touchable aria-label={addButton.label} onPress={addButton.onPress} style={styles.addButton}>
+            <Icon icon={Plus} color="onPrimary" size={24} />
+          </Touchable>
+        )}
+      </View>
+      <PageFooter actions={actions} wide={wide} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    header: { paddingBottom: space.md },
+    item: { paddingBottom: space.sm },
+    clearOfAddButton: { paddingBottom: addButtonSize + space.xxl },
+    addButton: {
+      position: 'absolute',
+      end: space.md,
+      bottom: space.md,
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: addButtonSize,
+      height: addButtonSize,
+      borderRadius: radius.full,
+      backgroundColor: colors.primary,
+      boxShadow: `0 2px 6px ${colors.scrim}`,
+    },
+  }),
+);
