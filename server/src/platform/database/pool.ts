@@ -65,7 +65,7 @@ export async function createPool(databaseUrl: string): Promise<pg.Pool> {
     max: 14,
     keepAlive: true,
     types,
-    options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off`,
+    options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1`,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

@@ -1,0 +1,7 @@
+import { expenseCases } from './expenses';
+import { foundationCases } from './foundation';
+
+export const accessCases = {
+  ...foundationCases,
+  ...expenseCases,
+};

@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+import { startSuiteServer } from '../support/suiteServer';
+
+const server = await startSuiteServer();
+
+function updateUser(hr, { id }, body) {
+  return hr.call('PATCH /users/:id', { params: { id }, body });
+}
+
+test('an employee who is given a direct report becomes a manager', async () => {
+  const { hr, employee, colleague } = await server.createTeam();
+  await updateUser(hr, colleague, { managerId: employee.id });
+  expect((await employee.call('GET /me')).role).toBe('manager');
+});
+
+test('an HR manager who is given a direct report stays HR', async () => {
+  const { hr, employee } = await server.createTeam();
+  await updateUser(hr, employee, { managerId: hr.id });
+  expect((await hr.call('GET /me')).role).toBe('hr');
+});
+
+test('a manager cycle is rejected with its names', async () => {
+  const { hr, employee, manager } = await server.createTeam();
+  await expect(updateUser(hr, manager, { managerId: employee.id })).rejects.toThrow(
+    'Max Keller → Emma Laurent → Max Keller',
+  );
+});
+
+test('concurrent changes cannot form a manager cycle', async () => {
+  const { hr, manager, otherManager } = await server.createTeam();
+  const results = await Promise.allSettled([
+    updateUser(hr, manager, { managerId: otherManager.id }),
+    updateUser(hr, otherManager, { managerId: manager.id }),
+  ]);
+  expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('the last HR manager cannot be demoted', async () => {
+  const { hr } = await server.createTeam();
+  await expect(updateUser(hr, hr, { role: 'manager' })).rejects.toMatchObject({ code: 'last_hr_manager' });
+});
+
+test('the last HR manager cannot be deactivated', async () => {
+  const { hr } = await server.createTeam();
+  await expect(hr.call('POST /users/:id/deactivate', { params: { id: hr.id } })).rejects.toMatchObject({
+    code: 'last_hr_manager',
+  });
+});
+
+test('an address outside the company’s domain is rejected', async () => {
+  const { addUser } = await server.createTeam();
+  await expect(addUser('Pia Berg', { email: 'pia@other.example' })).rejects.toMatchObject({
+    code: 'email_outside_domain',
+  });
+});
+
+test('a salary is visible only to its owner and HR', async () => {
+  const { hr, employee, manager, colleague } = await server.createTeam();
+  await updateUser(hr, employee, { monthlyNetSalaryCents: 2500_00 });
+  const views = await Promise.all(
+    [employee, hr, manager, colleague].map((viewer) =>
+      viewer.call('GET /users/:id', { params: { id: employee.id } }),
+    ),
+  );
+  expect(views.map((view) => view.monthlyNetSalaryCents)).toEqual([2500_00, 2500_00, undefined, undefined]);
+});
+
+test('the directory search ignores case and accents', async () => {
+  const { employee, addUser } = await server.createTeam();
+  await addUser('Zoé Łukasiewicz');
+  const { items } = await employee.call('GET /users', { query: { q: 'lukas ZOE' } });
+  expect(items.map(({ name }) => name)).toEqual(['Zoé Łukasiewicz']);
+});
+
+test('the directory search treats wildcards as text', async () => {
+  const { employee } = await server.createTeam();
+  expect((await employee.call('GET /users', { query: { q: '%' } })).items).toEqual([]);
+});

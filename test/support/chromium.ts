@@ -1,0 +1,20 @@
+import which from 'which';
+
+export function findChromium() {
+  const names = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : ['chromium', 'chromium-browser', 'google-chrome'];
+  return names.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ?? undefined;
+}
+
+export const chromiumLaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--disable-gpu',
+    '--use-fake-device-for-media-stream',
+  ],
+};
