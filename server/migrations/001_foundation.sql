@@ -26,7 +26,10 @@ create table companies (
   currency text not null,
   time_zone text not null,
   max_line_cents bigint not null,
-  receipt_threshold_cents bigint not null
+  receipt_threshold_cents bigint not null,
+  loan_ceiling_cents bigint not null,
+  min_contribution_cents bigint not null,
+  max_contribution_cents bigint not null
 );
 
 create table users (
@@ -182,6 +185,16 @@ create index notifications_unread_idx on notifications (company_id, user_id) whe
 create index notifications_unread_target_idx on notifications (company_id, target_id) where not read;
 create index on notifications (company_id, mail_due_at) where mail_due_at is not null;
 
+-- A notification to the whole company that is still being delivered, in order of user id.
+create table broadcasts (
+  company_id uuid references companies,
+  id uuid default gen_random_uuid(),
+  author_id uuid not null,
+  notification jsonb not null,
+  last_user_id uuid not null default '00000000-0000-0000-0000-000000000000',
+  primary key (company_id, id)
+);
+
 call isolate_by_company(
   'companies', 'users', 'files', 'file_renditions', 'audit_entries', 'sign_in_codes', 'sessions',
-  'notifications');
+  'notifications', 'broadcasts');

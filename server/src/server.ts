@@ -1,4 +1,6 @@
 import type { AddressInfo } from 'node:net';
+import { connectCardIssuer } from './modules/cards/issuerConnection';
+import { registerChatHandlers } from './modules/chat/socketHandlers';
 import { jobs, routes } from './modules/registry';
 import { stopChildWorkers } from './platform/childWorker';
 import type { Clock, Services } from './platform/context';
@@ -38,6 +40,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   registerContractRoutes(app, services, routes);
   await registerWebApp(app);
   requireSocketAuthentication(services);
+  registerChatHandlers(services);
+  connectCardIssuer(services);
   services.sockets.attach(app.server);
   await services.jobQueue.start(services, jobs);
 

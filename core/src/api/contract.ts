@@ -1,14 +1,29 @@
 import type { z } from 'zod';
+import { advanceEndpoints } from './advances';
+import { auditEndpoints } from './audit';
 import { authEndpoints } from './auth';
+import { benefitEndpoints } from './benefits';
+import { cardEndpoints } from './cards';
+import { chatEndpoints } from './chat';
+import { companyEndpoints } from './company';
+import { dealEndpoints } from './deals';
 import type { PathParamNames } from './endpoint';
+import { eventEndpoints } from './events';
 import { expenseEndpoints } from './expenses';
 import { fileEndpoints } from './files';
+import { importEndpoints } from './imports';
 import { leaverEndpoints } from './leavers';
+import { moderationEndpoints } from './moderation';
+import { newsEndpoints } from './news';
 import { notificationEndpoints } from './notifications';
 import { overviewEndpoints } from './overview';
 import { peopleEndpoints } from './people';
+import { poolEndpoints } from './pools';
 import { rateEndpoints } from './rates';
+import { receiptEndpoints } from './receipts';
+import { rideEndpoints } from './rides';
 import { settingsEndpoints } from './settings';
+import { surveyEndpoints } from './surveys';
 
 export const contract = {
   ...authEndpoints,
@@ -20,6 +35,21 @@ export const contract = {
   ...peopleEndpoints,
   ...rateEndpoints,
   ...settingsEndpoints,
+  ...newsEndpoints,
+  ...companyEndpoints,
+  ...surveyEndpoints,
+  ...eventEndpoints,
+  ...chatEndpoints,
+  ...dealEndpoints,
+  ...poolEndpoints,
+  ...rideEndpoints,
+  ...cardEndpoints,
+  ...benefitEndpoints,
+  ...advanceEndpoints,
+  ...moderationEndpoints,
+  ...importEndpoints,
+  ...auditEndpoints,
+  ...receiptEndpoints,
 };
 
 export type Contract = typeof contract;

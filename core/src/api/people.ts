@@ -51,7 +51,7 @@ const preferencesSchema = z.object({
 export const profileSchema = userSchema.extend({
   ...preferencesSchema.shape,
   company: companySchema,
-  providers: z.object({ smsSender: z.boolean() }),
+  providers: z.object({ cardIssuer: z.boolean(), paymentProvider: z.boolean(), smsSender: z.boolean() }),
 });
 export type Profile = z.output<typeof profileSchema>;
 

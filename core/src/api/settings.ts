@@ -6,6 +6,9 @@ import { applyRule, centsSchema, idSchema, nameSchema } from './schemas';
 const companyLimitsSchema = z.object({
   maxLineCents: centsSchema.min(1),
   receiptThresholdCents: centsSchema,
+  loanCeilingCents: centsSchema,
+  minContributionCents: centsSchema.min(1),
+  maxContributionCents: centsSchema.min(1),
 });
 
 export const timeZoneSchema = z

@@ -1,11 +1,32 @@
+import type { ChatClientEvents, ChatServerEvents } from './chat';
 import type { Notification } from './notifications';
 
 /** Names a set of reads. `data:changed` carries topics, never data: the app refetches over REST. */
-export type Topic = 'approvals' | 'expenses' | 'notifications' | 'people' | 'rates' | 'settings';
+export type Topic =
+  | 'advances'
+  | 'approvals'
+  | 'benefits'
+  | 'cards'
+  | 'chat'
+  | 'company'
+  | 'deals'
+  | 'events'
+  | 'expenses'
+  | 'imports'
+  | 'moderation'
+  | 'news'
+  | 'notifications'
+  | 'people'
+  | 'pools'
+  | 'rates'
+  | 'rides'
+  | 'settings'
+  | 'surveys';
 
-export type ServerEvents = {
+export type ServerEvents = ChatServerEvents & {
   'data:changed': (topics: Topic[]) => void;
+  'import:progress': (progress: { importId: string; fraction: number }) => void;
   'notification:new': (notification: Notification) => void;
 };
 
-export type ClientEvents = Record<string, never>;
+export type ClientEvents = ChatClientEvents;

@@ -42,6 +42,7 @@ export const commonErrors = {
     fr: 'Ce texte contient un caractère impossible à enregistrer',
   },
   date_invalid: { en: 'Enter a date between 1990 and 2100', fr: 'Saisissez une date entre 1990 et 2100' },
+  time_required: { en: 'Enter a time', fr: 'Saisissez une heure' },
   email_invalid: { en: 'Enter a valid e-mail address', fr: 'Saisissez une adresse e-mail valide' },
   currency_invalid: { en: 'Use a currency code such as EUR', fr: 'Utilisez un code de devise tel que EUR' },
   time_zone_invalid: {

@@ -1,11 +1,26 @@
 import type { Language } from '../rules/language';
+import { advanceErrors } from './advances';
 import { approvalErrors } from './approvals';
+import { auditErrors } from './audit';
 import { authErrors } from './auth';
+import { benefitErrors } from './benefits';
+import { cardErrors } from './cards';
+import { chatErrors } from './chat';
 import { commonErrors } from './common';
+import { companyErrors } from './company';
+import { dealErrors } from './deals';
+import { eventErrors } from './events';
 import { expenseErrors } from './expenses';
 import { fileErrors } from './files';
 import { type ErrorCatalog, formatMessage, type MessageParams } from './format';
+import { importErrors } from './imports';
+import { moderationErrors } from './moderation';
+import { newsErrors } from './news';
 import { peopleErrors } from './people';
+import { poolErrors } from './pools';
+import { receiptErrors } from './receipts';
+import { rideErrors } from './rides';
+import { surveyErrors } from './surveys';
 
 const errorCatalog = {
   ...commonErrors,
@@ -14,6 +29,21 @@ const errorCatalog = {
   ...expenseErrors,
   ...fileErrors,
   ...peopleErrors,
+  ...newsErrors,
+  ...companyErrors,
+  ...surveyErrors,
+  ...eventErrors,
+  ...chatErrors,
+  ...dealErrors,
+  ...poolErrors,
+  ...rideErrors,
+  ...cardErrors,
+  ...benefitErrors,
+  ...advanceErrors,
+  ...moderationErrors,
+  ...importErrors,
+  ...auditErrors,
+  ...receiptErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalog;

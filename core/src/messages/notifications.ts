@@ -1,9 +1,39 @@
 import type { Language } from '../rules/language';
+import { advanceNotifications } from './advances';
+import { auditNotifications } from './audit';
+import { benefitNotifications } from './benefits';
+import { cardNotifications } from './cards';
+import { chatNotifications } from './chat';
+import { companyNotifications } from './company';
+import { dealNotifications } from './deals';
+import { eventNotifications } from './events';
 import { expenseNotifications } from './expenses';
 import { formatMessage, type MessageParams, type Translations } from './format';
+import { importNotifications } from './imports';
+import { moderationNotifications } from './moderation';
+import { newsNotifications } from './news';
+import { poolNotifications } from './pools';
+import { receiptNotifications } from './receipts';
+import { rideNotifications } from './rides';
+import { surveyNotifications } from './surveys';
 
 const notificationCatalog = {
   ...expenseNotifications,
+  ...newsNotifications,
+  ...companyNotifications,
+  ...surveyNotifications,
+  ...eventNotifications,
+  ...chatNotifications,
+  ...dealNotifications,
+  ...poolNotifications,
+  ...rideNotifications,
+  ...cardNotifications,
+  ...benefitNotifications,
+  ...advanceNotifications,
+  ...moderationNotifications,
+  ...importNotifications,
+  ...auditNotifications,
+  ...receiptNotifications,
 };
 
 export type NotificationKind = keyof typeof notificationCatalog;

@@ -17,9 +17,15 @@ export const bytesPerMegabyte = 1024 * 1024;
 export type CompanyLimits = {
   maxLineCents: number;
   receiptThresholdCents: number;
+  loanCeilingCents: number;
+  minContributionCents: number;
+  maxContributionCents: number;
 };
 
 export const defaultLimitsInEuroCents: CompanyLimits = {
   maxLineCents: 10_000_00,
   receiptThresholdCents: 25_00,
+  loanCeilingCents: 10_000_00,
+  minContributionCents: 1_00,
+  maxContributionCents: 500_00,
 };

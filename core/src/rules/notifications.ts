@@ -1,11 +1,23 @@
-export const targetTypes = ['expense_report'] as const;
-export type TargetType = (typeof targetTypes)[number];
+const pathByTargetType = {
+  advance_request: 'advance-requests/:id',
+  benefit: 'benefits/:id',
+  card: 'card',
+  card_transaction: 'card-transactions/:id',
+  deal: 'deals/:id',
+  event: 'events/:id',
+  group: 'groups/:id',
+  moderation: 'hr/moderation',
+  expense_report: 'expense-reports/:id',
+  pool: 'pools/:id',
+  post: 'posts/:id',
+  ride: 'rides/:id',
+  survey: 'surveys/:id',
+};
+
+export type TargetType = keyof typeof pathByTargetType;
+export const targetTypes = Object.keys(pathByTargetType) as TargetType[];
 
 export type NotificationTarget = { targetType: TargetType; targetId: string };
-
-const pathByTargetType: Record<TargetType, string> = {
-  expense_report: 'expense-reports/:id',
-};
 
 /** Returns the app path that a notification, a push or an e-mail opens. */
 export function getTargetPath({ targetType, targetId }: NotificationTarget): string {

@@ -1,8 +1,32 @@
 import { type LocalServer, registerCompany } from '../localServer';
+import { seedAdvances } from './advances';
+import { seedBenefits } from './benefits';
+import { seedCards } from './cards';
+import { seedChat } from './chat';
+import { seedCompany } from './company';
+import { seedDeals } from './deals';
+import { seedEvents } from './events';
 import { seedExpenses } from './expenses';
+import { seedNews } from './news';
 import { type Demo, seedPeople } from './people';
+import { seedPools } from './pools';
+import { seedRides } from './rides';
+import { seedSurveys } from './surveys';
 
-const areaSeeders = [seedExpenses];
+const areaSeeders = [
+  seedExpenses,
+  seedNews,
+  seedCompany,
+  seedSurveys,
+  seedEvents,
+  seedChat,
+  seedDeals,
+  seedPools,
+  seedRides,
+  seedCards,
+  seedBenefits,
+  seedAdvances,
+];
 
 /** Creates the demo company through the API, and an empty second company. */
 export async function seedDemo(server: LocalServer): Promise<Demo> {

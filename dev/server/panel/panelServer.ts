@@ -1,8 +1,13 @@
+import formBody from '@fastify/formbody';
 import escapeHtml from 'escape-html';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { demoLogins } from '../demo/people';
 import { extractCode, type InboxMessage } from '../fakes/inbox';
 import type { LocalServer } from '../localServer';
+import { cardSection } from './cardSection';
+import { paymentSection } from './paymentSection';
+
+const sections = [cardSection, paymentSection];
 
 const styleSheet = `
   body { font: 14px/1.5 system-ui, sans-serif; color: #111827; margin: 0 auto; max-width: 640px; overflow-wrap: anywhere }
@@ -41,9 +46,26 @@ function renderPanel(appUrl: string): string {
     <section><h2>Codes and mail</h2><iframe title="Inbox" src="/inbox"></iframe></section>`;
 }
 
+async function renderSections(server: LocalServer): Promise<string> {
+  const forms = sections.map(
+    async ({ title, renderFields }, index) => `<section><h2>${title}</h2>
+      <form method="post" action="/sections/${index}" target="result${index}">${await renderFields(server)}</form>
+      <iframe title="Result" name="result${index}" style="height: 48px"></iframe></section>`,
+  );
+  return (await Promise.all(forms)).join('');
+}
+
 export function createPanelServer(server: LocalServer, appUrl: string): FastifyInstance {
   const app = Fastify({ forceCloseConnections: true });
-  app.get('/', (_request, reply) => reply.type('text/html').send(renderPage(renderPanel(appUrl))));
+  app.register(formBody);
+  app.get('/', async (_request, reply) =>
+    reply.type('text/html').send(renderPage(renderPanel(appUrl) + (await renderSections(server)))),
+  );
+  for (const [index, { handleSubmit }] of sections.entries()) {
+    app.post<{ Body: Record<string, string> }>(`/sections/${index}`, async (request, reply) =>
+      reply.type('text/html').send(renderPage(escapeHtml(await handleSubmit(server, request.body)))),
+    );
+  }
   app.get('/inbox', (_request, reply) => reply.type('text/html').send(renderPage(renderInbox(server))));
   return app;
 }

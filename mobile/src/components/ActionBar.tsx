@@ -26,10 +26,10 @@ export type Action = {
 /** `false` entries are skipped, so a list can read `[canEdit && { … }]`. */
 export type Actions = (Action | false)[];
 
-/** `compact` fits three buttons inside a card on a phone. */
-type Props = { actions: Actions; compact?: boolean };
+/** `compact` fits three buttons inside a card on a phone; `stacked` gives each its own row. */
+type Props = { actions: Actions; compact?: boolean; stacked?: boolean };
 
-export function ActionBar({ actions, compact }: Props): ReactNode {
+export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { runTask, runningTaskName, error } = useTaskRunner();
@@ -63,7 +63,7 @@ export function ActionBar({ actions, compact }: Props): ReactNode {
             busy={runningTaskName === action.label}
             disabled={action.disabled === true || runningTaskName !== null || isBlockedOffline(action)}
             onPress={() => (action.confirmation ? setActionToConfirm(action) : runAction(action))}
-            style={compact ? styles.compactButton : styles.button}
+            style={[compact ? styles.compactButton : styles.button, stacked && styles.stackedButton]}
           />
         ))}
       </Row>
@@ -82,5 +82,6 @@ export function ActionBar({ actions, compact }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, minHeight: sizes.control },
+  stackedButton: { width: '100%' },
   compactButton: { flexGrow: 1, gap: 6, paddingHorizontal: space.sm },
 });

@@ -10,15 +10,20 @@ type Props = {
   onPress?: () => void;
   /** Draws a coloured start edge. */
   edgeTone?: Tone;
-  /** `leading` and `footer` sit outside the pressable area, so they can hold controls of their own. */
+  /** These three sit outside the pressable area, so they can hold controls of their own. */
   leading?: ReactNode;
+  trailing?: ReactNode;
   footer?: ReactNode;
 };
 
-export function ListCard({ children, onPress, edgeTone, leading, footer }: Props): ReactNode {
+export function ListCard({ children, onPress, edgeTone, leading, trailing, footer }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const bodyStyle = [styles.body, Boolean(leading) && styles.bodyAfterLeading];
+  const bodyStyle = [
+    styles.body,
+    Boolean(leading) && styles.bodyAfterLeading,
+    Boolean(trailing) && styles.bodyBeforeTrailing,
+  ];
   return (
     <View style={styles.card}>
       {edgeTone && <View style={[styles.edge, { backgroundColor: colors[toneColors[edgeTone].solid] }]} />}
@@ -31,6 +36,7 @@ export function ListCard({ children, onPress, edgeTone, leading, footer }: Props
         ) : (
           <View style={bodyStyle}>{children}</View>
         )}
+        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
       </Row>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
     </View>
@@ -49,6 +55,8 @@ const useStyles = createStyleHook((colors) =>
     edge: { position: 'absolute', start: 0, top: 0, bottom: 0, width: 4 },
     body: { flex: 1, gap: space.sm, padding: space.md, outlineOffset: -2 },
     bodyAfterLeading: { paddingStart: 0 },
+    bodyBeforeTrailing: { paddingEnd: 0 },
+    trailing: { alignSelf: 'flex-start', paddingTop: space.sm },
     footer: { paddingHorizontal: space.md, paddingBottom: space.md },
   }),
 );

@@ -9,12 +9,12 @@ type Props = { screen: ScreenDefinition; params: object | undefined };
 
 export function ScreenHost({ screen, params }: Props): ReactNode {
   const { role } = useProfile();
-  const Screen = screen.component as ComponentType<object>;
+  const Screen = screen.component as ComponentType<Pick<ScreenDefinition, 'tabs'>>;
   if (!hasAccess(role, screen.access ?? 'member')) return <UnavailableState />;
   return (
     <ErrorBoundary>
       <Suspense fallback={<LoadingState />}>
-        <Screen {...params} />
+        <Screen {...params} tabs={screen.tabs} />
       </Suspense>
     </ErrorBoundary>
   );

@@ -1,8 +1,15 @@
 import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
-import { type NamedScreen, screens } from './screenTable';
+import { listScreens, type NamedScreen, screens } from './screenTable';
 
-function mapPathsByName(definitions: NamedScreen[]): Record<string, string> {
-  return Object.fromEntries(definitions.map(({ name, path }) => [name, path]));
+type PathsByName = Record<string, { path: string; screens?: PathsByName }>;
+
+function mapPathsByName(definitions: NamedScreen[]): PathsByName {
+  return Object.fromEntries(
+    definitions.map(({ name, path, tabs }) => [
+      name,
+      { path, ...(tabs && { screens: mapPathsByName(listScreens(tabs)) }) },
+    ]),
+  );
 }
 
 export const menuScreens = screens

@@ -12,7 +12,11 @@ export type ScreenDefinition = {
   access?: Access;
   /** Makes it a top-level screen, listed by ascending `order`. Any other screen is pushed. */
   menu?: { icon: IconType; order: number; inTabBar?: boolean };
+  /** Passed to `component`, which is then a tab navigator. A tab's path continues this screen's path. */
+  tabs?: TabDefinitions;
 };
+
+export type TabDefinitions = Record<string, ScreenDefinition & { icon: IconType }>;
 
 export type ScreenDefinitions = Record<string, ScreenDefinition>;
 

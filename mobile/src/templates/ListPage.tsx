@@ -1,14 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Actions } from '../components/ActionBar';
-import { Button } from '../components/Button';
 import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
 import { Column } from '../components/Flex';
 import { Icon } from '../components/Icon';
+import { loadNextPage, NextPageState } from '../components/NextPageState';
 import { PullToRefresh } from '../components/PullToRefresh';
-import { getVisibleData, LoadingState, QueryState } from '../components/QueryState';
+import { getVisibleData, QueryState } from '../components/QueryState';
 import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../context/PreferencesContext';
 import type { ListQuery } from '../services/apiHooks';
@@ -16,20 +15,6 @@ import { radius, space } from '../theme';
 import { PageFooter, pageStyles } from './PageFooter';
 
 const addButtonSize = 52;
-
-export function loadNextPage(query: ListQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-}
-
-export function NextPageState({ query }: { query: ListQuery<unknown> }): ReactNode {
-  const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <LoadingState />;
-  return (
-    query.hasNextPage && (
-      <Button variant="link" label={t('Show more')} onPress={() => void query.fetchNextPage()} />
-    )
-  );
-}
 
 export type ListPageProps<Item> = {
   query: ListQuery<unknown>;

@@ -1,16 +1,36 @@
 import type { Contract } from '@parvis/core/api/contract';
 import type { Routes } from '../platform/http/routeTypes';
 import type { Job } from '../platform/jobs';
+import { advanceRoutes } from './advances/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { benefitRoutes } from './benefits/routes';
+import { cardJobs } from './cards/jobs';
+import { cardRoutes } from './cards/routes';
+import { chatRoutes } from './chat/routes';
+import { companyRoutes } from './company/routes';
+import { dealRoutes } from './deals/routes';
+import { eventRoutes } from './events/routes';
 import { expenseRoutes } from './expenses/routes';
 import { fileRoutes } from './files/routes';
+import { importRoutes } from './imports/routes';
 import { leaverRoutes } from './leavers/routes';
+import { moderationRoutes } from './moderation/routes';
+import { newsRoutes } from './news/routes';
+import { broadcastJob } from './notifications/broadcasts';
 import { notificationMailJob } from './notifications/mail';
 import { notificationRoutes } from './notifications/routes';
 import { overviewRoutes } from './overview/routes';
 import { peopleRoutes } from './people/routes';
+import { poolJobs } from './pools/jobs';
+import { poolRoutes } from './pools/routes';
 import { rateRoutes } from './rates/routes';
+import { receiptJobs } from './receipts/jobs';
+import { receiptRoutes } from './receipts/routes';
+import { rideRoutes } from './rides/routes';
 import { settingsRoutes } from './settings/routes';
+import { surveyJobs } from './surveys/jobs';
+import { surveyRoutes } from './surveys/routes';
 
 export const routes: Routes<Contract> = {
   ...authRoutes,
@@ -22,6 +42,28 @@ export const routes: Routes<Contract> = {
   ...peopleRoutes,
   ...rateRoutes,
   ...settingsRoutes,
+  ...newsRoutes,
+  ...companyRoutes,
+  ...surveyRoutes,
+  ...eventRoutes,
+  ...chatRoutes,
+  ...dealRoutes,
+  ...poolRoutes,
+  ...rideRoutes,
+  ...cardRoutes,
+  ...benefitRoutes,
+  ...advanceRoutes,
+  ...moderationRoutes,
+  ...importRoutes,
+  ...auditRoutes,
+  ...receiptRoutes,
 };
 
-export const jobs: Job[] = [notificationMailJob];
+export const jobs: Job[] = [
+  broadcastJob,
+  notificationMailJob,
+  ...surveyJobs,
+  ...poolJobs,
+  ...cardJobs,
+  ...receiptJobs,
+];

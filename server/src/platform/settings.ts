@@ -13,6 +13,7 @@ export type Settings = {
   tls?: { cert: Buffer; key: Buffer };
   trustedProxies: string[];
   corsOrigins: string[];
+  mapTiles?: { urlTemplate: string; attribution: string };
   logLevel: string;
 };
 
@@ -62,6 +63,14 @@ const variablesSchema = databaseVariablesSchema.extend({
     ),
   ),
   CORS_ORIGINS: createListSchema(originSchema),
+  MAP_TILE_URL: z
+    .string()
+    .regex(
+      /^https:\/\/[\w.:-]+\/\S*\{z\}/,
+      'must be an address such as https://tiles.example.com/{z}/{x}/{y}.png',
+    )
+    .optional(),
+  MAP_TILE_ATTRIBUTION: z.string().default(''),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -114,6 +123,9 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
     tls: cert && key && { cert, key },
     trustedProxies: variables.TRUST_PROXY,
     corsOrigins: variables.CORS_ORIGINS,
+    mapTiles: variables.MAP_TILE_URL
+      ? { urlTemplate: variables.MAP_TILE_URL, attribution: variables.MAP_TILE_ATTRIBUTION }
+      : undefined,
     logLevel: variables.LOG_LEVEL,
   };
   assertEncryptedTransport(settings);

@@ -1,47 +1,16 @@
 import type { MessageParams } from '@parvis/core/messages/format';
 import type { NotificationKind } from '@parvis/core/messages/notifications';
 import type { AuditAction, AuditDetails } from '@parvis/core/rules/audit';
-import type { Language } from '@parvis/core/rules/language';
 import type { CompanyLimits } from '@parvis/core/rules/limits';
-import type { TargetType } from '@parvis/core/rules/notifications';
-import type { Role } from '@parvis/core/rules/people';
+import type { NotificationTarget, TargetType } from '@parvis/core/rules/notifications';
 import type { Generated } from 'kysely';
 import type { Instant, JsonArray } from './columns';
 
-export type FileKind = 'image' | 'pdf';
-export type RenditionSize = 'thumbnail' | 'preview';
+export type NewNotification = NotificationTarget & { kind: NotificationKind; params?: MessageParams };
 
 export type FoundationTables = {
   companyDomains: { id: string; domain: string };
   companies: CompanyLimits & { name: string; currency: string; timeZone: string };
-  users: {
-    companyId: Generated<string>;
-    id: Generated<string>;
-    name: string;
-    email: string;
-    role: Generated<Role>;
-    department: Generated<string>;
-    searchText: string;
-    managerId: string | null;
-    photoId: string | null;
-    phone: string | null;
-    monthlyNetSalaryCents: number | null;
-    active: Generated<boolean>;
-    language: Generated<Language>;
-    pushEnabled: Generated<boolean>;
-    emailEnabled: Generated<boolean>;
-    createdBy: string | null;
-  };
-  files: {
-    id: Generated<string>;
-    userId: string;
-    kind: FileKind;
-    contentType: string;
-    pageCount: number;
-    bytes: Buffer;
-    createdAt: Instant;
-  };
-  fileRenditions: { fileId: string; size: RenditionSize; page: number; bytes: Buffer };
   auditEntries: {
     id: Generated<string>;
     sequence: Generated<number>;
@@ -73,6 +42,12 @@ export type FoundationTables = {
     read: Generated<boolean>;
     mailDueAt: Instant | null;
     createdAt: Instant;
+  };
+  broadcasts: {
+    id: Generated<string>;
+    authorId: string;
+    notification: NewNotification;
+    lastUserId: Generated<string>;
   };
   rates: { companyId: Generated<string>; currency: string; date: string; rate: string };
 };

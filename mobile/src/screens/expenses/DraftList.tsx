@@ -8,6 +8,7 @@ import { Checkbox, setMembership } from '../../components/Checkbox';
 import { LineCard } from '../../components/expenses/LineCard';
 import { ReportCard } from '../../components/expenses/ReportCard';
 import { Column } from '../../components/Flex';
+import { NextPageState } from '../../components/NextPageState';
 import { SectionTitle } from '../../components/SectionCard';
 import { useProfile } from '../../context/ProfileContext';
 import { useFormatters } from '../../lib/formatters';
@@ -22,7 +23,7 @@ import {
   useUnreportedLines,
 } from '../../services/expenseLines';
 import { useOwnReports, useReportCommands } from '../../services/expenses';
-import { ListPage, NextPageState } from '../../templates/ListPage';
+import { ListPage } from '../../templates/ListPage';
 
 type Props = { tabs: ReactNode };
 

@@ -2,7 +2,7 @@ import type { FileQuery } from '@parvis/core/api/files';
 import type { Context, UserContext, UserScope } from '../../platform/context';
 import { createNotFoundError } from '../../platform/errors';
 import type { Download } from '../../platform/http/fileTransfer';
-import type { FileKind, RenditionSize } from '../../schema/foundation';
+import type { FileKind, RenditionSize } from '../../schema/files';
 import { createRendition, stripImageMetadata } from './renditions';
 
 /** Checks that the actor may see the record, and returns the id of its file. */

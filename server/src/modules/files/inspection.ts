@@ -2,7 +2,7 @@ import { limits } from '@parvis/core/rules/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { ApiError } from '../../platform/errors';
-import type { FileKind } from '../../schema/foundation';
+import type { FileKind } from '../../schema/files';
 import { createRendition, rejectUnreadableFile, runPdfTask } from './renditions';
 
 export type InspectedFile = { kind: FileKind; contentType: string; pageCount: number; thumbnail?: Buffer };

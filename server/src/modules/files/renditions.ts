@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { createChildWorker } from '../../platform/childWorker';
 import { ApiError } from '../../platform/errors';
-import type { FileKind, RenditionSize } from '../../schema/foundation';
+import type { FileKind, RenditionSize } from '../../schema/files';
 import type * as pdfTasks from './pdf.worker';
 
 const sidePixelsBySize: Record<RenditionSize, number> = { thumbnail: 240, preview: 2000 };

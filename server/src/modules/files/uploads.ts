@@ -3,7 +3,7 @@ import type { StoredFile } from '@parvis/core/api/files';
 import type { UserContext, UserScope } from '../../platform/context';
 import { isRepeatedCreate } from '../../platform/database/locks';
 import { ApiError, createNotFoundError } from '../../platform/errors';
-import type { FileKind } from '../../schema/foundation';
+import type { FileKind } from '../../schema/files';
 import { inspectFile } from './inspection';
 
 type OwnFile = StoredFile & { kind: FileKind };

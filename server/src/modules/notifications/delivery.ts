@@ -1,16 +1,13 @@
-import type { MessageParams } from '@parvis/core/messages/format';
 import { needsAction, type NotificationKind } from '@parvis/core/messages/notifications';
 import type { Language } from '@parvis/core/rules/language';
-import type { NotificationTarget } from '@parvis/core/rules/notifications';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/expressions';
 import { enqueueJob } from '../../platform/jobs';
 import { getRoomName, publishChange } from '../../platform/realtime/rooms';
+import type { NewNotification } from '../../schema/foundation';
 import { isUnreadRow, type NotificationRow, readState, toNotification } from './inbox';
 import { notificationMailJob } from './mail';
-
-export type NewNotification = NotificationTarget & { kind: NotificationKind; params?: MessageParams };
 
 /** Stores the notifications in one statement and emits them after the commit. Skips deactivated users. */
 export async function createNotifications(

@@ -8,8 +8,12 @@ import { getUserRow, toUser } from './directory';
 export async function getProfile(context: Context, userId: string): Promise<Profile> {
   const row = await getUserRow(context, userId);
   const { language, pushEnabled, emailEnabled } = row;
-  const { smsSender } = context.services.providers;
-  const providers = { smsSender: Boolean(smsSender) };
+  const { cardIssuer, paymentProvider, smsSender } = context.services.providers;
+  const providers = {
+    cardIssuer: Boolean(cardIssuer),
+    paymentProvider: Boolean(paymentProvider),
+    smsSender: Boolean(smsSender),
+  };
   return { ...toUser(row), language, pushEnabled, emailEnabled, company: context.company, providers };
 }
 

@@ -14,6 +14,7 @@ import { createLoggerOptions } from './logging';
 import { createTransportCheck } from './transport';
 
 async function registerSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
+  const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.urlTemplate).origin] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -22,7 +23,7 @@ async function registerSecurity(app: FastifyInstance, settings: Settings): Promi
         scriptSrc: ["'self'"],
         // react-native-web creates its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
+        imgSrc: ["'self'", 'blob:', 'data:', ...tileOrigins],
         mediaSrc: ["'self'", 'blob:'],
         connectSrc: ["'self'", 'blob:', 'data:'],
         baseUri: ["'none'"],

@@ -1,0 +1,3 @@
+import type { Endpoints } from './endpoint';
+
+export const poolEndpoints = {} as const satisfies Endpoints;

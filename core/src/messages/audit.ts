@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const auditErrors = {} satisfies ErrorCatalog;
+
+export const auditNotifications = {} satisfies NotificationCatalog;

@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const cardErrors = {} satisfies ErrorCatalog;
+
+export const cardNotifications = {} satisfies NotificationCatalog;

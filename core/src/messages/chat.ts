@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const chatErrors = {} satisfies ErrorCatalog;
+
+export const chatNotifications = {} satisfies NotificationCatalog;

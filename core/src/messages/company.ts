@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const companyErrors = {} satisfies ErrorCatalog;
+
+export const companyNotifications = {} satisfies NotificationCatalog;

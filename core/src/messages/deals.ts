@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const dealErrors = {} satisfies ErrorCatalog;
+
+export const dealNotifications = {} satisfies NotificationCatalog;

@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const poolErrors = {} satisfies ErrorCatalog;
+
+export const poolNotifications = {} satisfies NotificationCatalog;

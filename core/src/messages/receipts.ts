@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const receiptErrors = {} satisfies ErrorCatalog;
+
+export const receiptNotifications = {} satisfies NotificationCatalog;

@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const rideErrors = {} satisfies ErrorCatalog;
+
+export const rideNotifications = {} satisfies NotificationCatalog;

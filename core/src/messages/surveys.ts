@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const surveyErrors = {} satisfies ErrorCatalog;
+
+export const surveyNotifications = {} satisfies NotificationCatalog;

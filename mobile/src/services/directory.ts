@@ -1,0 +1,12 @@
+import type { User, UserDetail } from '@parvis/core/api/people';
+import { useDebouncedValue } from '../lib/debounce';
+import { type ItemQuery, type ListQuery, useApiList, useApiQuery } from './apiHooks';
+
+export function useDirectorySearch(search: string): ListQuery<User> {
+  const q = useDebouncedValue(search.trim());
+  return useApiList('GET /users', { query: { q } }, { topics: ['people'], keepPrevious: true });
+}
+
+export function useUser(id: string): ItemQuery<UserDetail> {
+  return useApiQuery('GET /users/:id', { params: { id } }, { topics: ['people'] });
+}

@@ -1,0 +1,3 @@
+import type { Services } from '../../platform/context';
+
+export function connectCardIssuer(_services: Services): void {}

@@ -1,0 +1,1 @@
+export type AdvanceTables = Record<never, 'advances'>;

@@ -1,0 +1,1 @@
+export type BenefitTables = Record<never, 'benefits'>;

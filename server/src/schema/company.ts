@@ -1,0 +1,1 @@
+export type CompanyTables = Record<never, 'company'>;

@@ -1,0 +1,1 @@
+export type DealTables = Record<never, 'deals'>;

@@ -1,0 +1,18 @@
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export type FileKind = 'image' | 'pdf';
+export type RenditionSize = 'thumbnail' | 'preview';
+
+export type FileTables = {
+  files: {
+    id: Generated<string>;
+    userId: string;
+    kind: FileKind;
+    contentType: string;
+    pageCount: number;
+    bytes: Buffer;
+    createdAt: Instant;
+  };
+  fileRenditions: { fileId: string; size: RenditionSize; page: number; bytes: Buffer };
+};

@@ -1,0 +1,24 @@
+import type { Language } from '@parvis/core/rules/language';
+import type { Role } from '@parvis/core/rules/people';
+import type { Generated } from 'kysely';
+
+export type PeopleTables = {
+  users: {
+    companyId: Generated<string>;
+    id: Generated<string>;
+    name: string;
+    email: string;
+    role: Generated<Role>;
+    department: Generated<string>;
+    searchText: string;
+    managerId: string | null;
+    photoId: string | null;
+    phone: string | null;
+    monthlyNetSalaryCents: number | null;
+    active: Generated<boolean>;
+    language: Generated<Language>;
+    pushEnabled: Generated<boolean>;
+    emailEnabled: Generated<boolean>;
+    createdBy: string | null;
+  };
+};
