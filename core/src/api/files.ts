@@ -4,10 +4,12 @@ import type { Endpoints } from './endpoint';
 import { idSchema } from './schemas';
 
 /** For photos that are only ever displayed. */
-export const imageQuerySchema = z.object({ size: z.enum(['thumbnail', 'preview']).default('preview') });
+export const imageQuerySchema = z.object({
+  size: z.enum(['thumbnail', 'medium', 'preview']).default('preview'),
+});
 
 export const fileQuerySchema = z.object({
-  size: z.enum(['thumbnail', 'preview', 'original']).default('original'),
+  size: z.enum(['thumbnail', 'medium', 'preview', 'original']).default('original'),
   page: z.coerce.number<number>().int().min(1).max(limits.pdfPages).optional(),
 });
 export type FileQuery = z.output<typeof fileQuerySchema>;

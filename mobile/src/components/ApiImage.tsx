@@ -9,7 +9,7 @@ type Props = Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition' | 'onLo
   url: string;
   /** Empty for an image that adds nothing to the text beside it. */
   label: string;
-  size?: 'thumbnail' | 'preview';
+  size?: 'thumbnail' | 'medium' | 'preview';
   page?: number;
   /** Keeps the image on the phone until sign-out. Never set it for someone else's receipt. */
   offline?: boolean;

@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export type FileKind = 'image' | 'pdf';
-export type RenditionSize = 'thumbnail' | 'preview';
+export type RenditionSize = 'thumbnail' | 'medium' | 'preview';
 
 export type FileTables = {
   files: {

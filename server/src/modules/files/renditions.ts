@@ -4,7 +4,7 @@ import { ApiError } from '../../platform/errors';
 import type { FileKind, RenditionSize } from '../../schema/files';
 import type * as pdfTasks from './pdf.worker';
 
-const sidePixelsBySize: Record<RenditionSize, number> = { thumbnail: 240, preview: 2000 };
+const sidePixelsBySize: Record<RenditionSize, number> = { thumbnail: 240, medium: 800, preview: 2000 };
 
 // Each image is decoded once, so libvips's cache and extra threads would only cost memory.
 sharp.cache(false);
