@@ -12,18 +12,28 @@ export type ChildWorker<WorkerTasks extends Tasks> = <Name extends keyof WorkerT
 const idleTimeoutMs = 30_000;
 const poolByFilename = new Map<string, Tinypool>();
 
+function createPool(filename: string): Tinypool {
+  const pool = new Tinypool({
+    filename,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: idleTimeoutMs,
+    execArgv: filename.endsWith('.ts') ? ['--import', 'tsx'] : [],
+  });
+  // Emitted when the child exits while it is starting or idle. Without a listener it ends the server.
+  pool.on('error', () => {
+    if (poolByFilename.get(filename) !== pool) return;
+    poolByFilename.delete(filename);
+    // Rejects the task that was waiting for the child to start.
+    void pool.destroy();
+  });
+  return pool;
+}
+
 function getPool(filename: string): Tinypool {
-  const pool =
-    poolByFilename.get(filename) ??
-    new Tinypool({
-      filename,
-      runtime: 'child_process',
-      serialization: 'advanced',
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: idleTimeoutMs,
-      execArgv: filename.endsWith('.ts') ? ['--import', 'tsx'] : [],
-    });
+  const pool = poolByFilename.get(filename) ?? createPool(filename);
   poolByFilename.set(filename, pool);
   return pool;
 }
