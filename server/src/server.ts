@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { connectCardIssuer } from './modules/cards/issuerConnection';
 import { registerChatHandlers } from './modules/chat/socketHandlers';
+import { syncLinkedLine } from './modules/expenses/cardLines';
 import { jobs, routes } from './modules/registry';
 import { stopChildWorkers } from './platform/childWorker';
 import type { Clock, Services } from './platform/context';
@@ -41,7 +42,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   await registerWebApp(app);
   requireSocketAuthentication(services);
   registerChatHandlers(services);
-  connectCardIssuer(services);
+  connectCardIssuer(services, syncLinkedLine);
   services.sockets.attach(app.server);
   await services.jobQueue.start(services, jobs);
 

@@ -8,6 +8,7 @@ import {
   queueQuerySchema,
   rejectBodySchema,
 } from './approvals';
+import { cardMatchSchema } from './cards';
 import type { Endpoints } from './endpoint';
 import { fileQuerySchema } from './files';
 import { crossRateSchema } from './rates';
@@ -39,6 +40,9 @@ const lineFieldsSchema = z.object({
 const newLineSchema = lineFieldsSchema.extend({
   id: idSchema.optional(),
   reportId: idSchema.optional().describe('A draft report to add the line to'),
+  cardTransactionId: idSchema
+    .nullish()
+    .describe('A charge on the caller’s card, which then sets the amounts, the currency and paidWith'),
 });
 export type NewExpenseLine = z.output<typeof newLineSchema>;
 
@@ -63,6 +67,11 @@ const lineSchema = z.object({
   rate: z.string().nullable(),
   rateSource: z.enum(rateSources).nullable(),
   referenceRate: crossRateSchema.nullable(),
+  cardTransactionId: idSchema.nullable(),
+  billedCents: z.int().nullable().describe('What the linked card transaction costs the company now'),
+  matchingCharge: cardMatchSchema
+    .nullable()
+    .describe('For the owner, a card transaction that this line can be linked to'),
   flags: z.array(z.enum(lineFlags)),
   editable: z.boolean(),
 });
@@ -127,6 +136,12 @@ export const expenseEndpoints = {
     access: 'member',
     query: fileQuerySchema,
     response: 'file',
+  },
+  'POST /expense-lines/:id/link': {
+    summary: 'Link a hand-entered line to a charge on the caller’s card',
+    access: 'member',
+    body: z.object({ cardTransactionId: idSchema }),
+    response: lineSchema,
   },
   'POST /expense-lines/:id/submit': {
     summary: 'Wrap a line in a report and submit it',

@@ -19,6 +19,18 @@ export const expenseErrors = {
     en: 'This expense is already in a report',
     fr: 'Cette dépense figure déjà dans une note de frais',
   },
+  line_already_linked: {
+    en: 'This expense is already linked to a card payment',
+    fr: 'Cette dépense est déjà associée à un paiement par carte',
+  },
+  line_charge_mismatch: {
+    en: 'This card payment does not match the expense',
+    fr: 'Ce paiement par carte ne correspond pas à la dépense',
+  },
+  line_charge_reversed: {
+    en: 'The card payment was reversed. Delete this expense',
+    fr: 'Le paiement par carte a été annulé. Supprimez cette dépense',
+  },
   report_empty: {
     en: 'A report needs at least one expense',
     fr: 'Une note de frais doit contenir au moins une dépense',

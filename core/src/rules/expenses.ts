@@ -9,16 +9,22 @@ export type ExpenseCategory = (typeof expenseCategories)[number];
 export const paymentMethods = ['own', 'card'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
 
-export const rateSources = ['charged', 'reference'] as const;
+export const rateSources = ['card', 'charged', 'reference'] as const;
 export type RateSource = (typeof rateSources)[number];
 
-export const lineFlags = ['unusual_rate', 'unverified_rate'] as const;
+export const lineFlags = [
+  'unusual_rate',
+  'unverified_rate',
+  'matches_card_charge',
+  'charge_differs',
+  'charge_reversed',
+] as const;
 export type LineFlag = (typeof lineFlags)[number];
 
 export const reportStages = ['drafts', 'in_progress', 'closed'] as const;
 export type ReportStage = (typeof reportStages)[number];
 
-const maxRateDeviationPercent = 5;
+export const maxRateDeviationPercent = 5;
 
 type ExpensePolicy = CompanyLimits & { currency: string };
 
@@ -28,6 +34,8 @@ type LineAmounts = {
   /** What the employee was charged, in the company's currency. */
   chargedCents: number | null;
   referenceRate: CrossRate | null;
+  /** When set, `chargedCents` is what the card was billed. */
+  cardTransactionId?: string | null;
 };
 
 export type LineConversion = {
@@ -59,8 +67,8 @@ export function convertLine(line: LineAmounts, companyCurrency: string): LineCon
         formatDecimal(amountCents, currency),
         formatDecimal(chargedCents, companyCurrency),
       ),
-      rateSource: 'charged',
-      rateFlag: getRateFlag(chargedCents, referenceCents),
+      rateSource: line.cardTransactionId ? 'card' : 'charged',
+      rateFlag: line.cardTransactionId ? null : getRateFlag(chargedCents, referenceCents),
     };
   }
   if (!referenceRate) return { convertedCents: null, ...noRate };
@@ -88,9 +96,10 @@ export function validateVat(vatCents: number | null, amountCents: number): Viola
   return vatCents !== null && vatCents >= amountCents ? { code: 'vat_too_high' } : null;
 }
 
-type SubmittedLine = { convertedCents: number | null; hasReceipt: boolean };
+type SubmittedLine = { convertedCents: number | null; hasReceipt: boolean; flags?: LineFlag[] };
 
 export function validateLineSubmission(line: SubmittedLine, policy: ExpensePolicy): Violation | null {
+  if (line.flags?.includes('charge_reversed')) return { code: 'line_charge_reversed' };
   if (line.convertedCents === null)
     return { code: 'charged_amount_required', params: { currency: policy.currency } };
   if (!line.hasReceipt && line.convertedCents > policy.receiptThresholdCents)

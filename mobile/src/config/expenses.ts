@@ -18,9 +18,13 @@ export const appearanceByCategory: Record<ExpenseCategory, { label: TranslationK
 export const labelByLineFlag: Record<LineFlag, TranslationKey> = {
   unusual_rate: 'Unusual rate',
   unverified_rate: 'No rate to check against',
+  matches_card_charge: 'Matches a company card payment',
+  charge_differs: 'Card billed another amount',
+  charge_reversed: 'Card payment reversed',
 };
 
 export const labelByRateSource: Record<RateSource, TranslationKey> = {
+  card: 'Card rate',
   charged: 'Rate charged',
   reference: 'Reference rate',
 };

@@ -41,6 +41,9 @@ const emptyLine = {
   receiptPageCount: 0,
   note: '',
   paidWith: 'own',
+  cardTransactionId: null,
+  billedCents: null,
+  matchingCharge: null,
   editable: true,
 } as const;
 

@@ -26,6 +26,7 @@ export type ExpenseTables = {
     note: string;
     vatCents: number | null;
     paidWith: PaymentMethod;
+    cardTransactionId: string | null;
     chargedCents: number | null;
     referenceRate: CrossRate | null;
   };

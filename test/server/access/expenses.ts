@@ -1,3 +1,4 @@
+import { issueCard } from '../../support/cards';
 import {
   createApprovedReport,
   createDraftReport,
@@ -47,6 +48,13 @@ export const expenseCases: AccessCases = {
   'GET /expense-lines/:id/receipt': createSubmittedLineCase,
   'PATCH /expense-lines/:id': async (team) => ({ ...(await createLineCase(team)), body: { note: 'Edited' } }),
   'DELETE /expense-lines/:id': createLineCase,
+  'POST /expense-lines/:id/link': async (team, server) => {
+    const card = await issueCard(server, team);
+    return {
+      ...(await createLineCase(team)),
+      body: { cardTransactionId: (await card.makeCharge(10_00)).id },
+    };
+  },
   'POST /expense-lines/:id/submit': createLineCase,
 
   'GET /expense-reports': async ({ employee }) => ({

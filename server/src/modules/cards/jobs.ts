@@ -1,3 +1,4 @@
 import type { Job } from '../../platform/jobs';
+import { cardStatusJob } from './freezing';
 
-export const cardJobs: Job[] = [];
+export const cardJobs: Job[] = [cardStatusJob];

@@ -1,15 +1,20 @@
 import { limits } from '@parvis/core/rules/limits';
 import { sql } from 'kysely';
-import type { UserContext } from '../../platform/context';
+import type { Context, UserContext } from '../../platform/context';
 import { acquireLock } from '../../platform/database/locks';
 import { ApiError } from '../../platform/errors';
 import { publishChange } from '../../platform/realtime/rooms';
 import { deleteApprovalDraft } from '../approvals/submissions';
 import { reportSubject } from './subject';
 
-/** Starts every write to the actor's lines and reports: one lock covers them all, so none can deadlock. */
+/** One lock covers all of a user's lines and reports, so no two writes to them can deadlock. */
+export function lockDrafts(context: Context, userId: string): Promise<void> {
+  return acquireLock(context, `expenses:${userId}`);
+}
+
+/** Starts every write to the actor's lines and reports. */
 export async function beginDraftChange(context: UserContext): Promise<void> {
-  await acquireLock(context, `expenses:${context.actor.id}`);
+  await lockDrafts(context, context.actor.id);
   publishChange(context, [context.actor.id], ['expenses']);
 }
 
@@ -19,8 +24,8 @@ export function assertReportSize(lineCount: number): void {
     throw new ApiError('report_too_long', { lineCount: limits.reportLines });
 }
 
-/** Recomputes a draft report from its lines, and deletes it when none is left. */
-export async function refreshReportTotals(context: UserContext, reportId: string): Promise<void> {
+/** Recomputes a report from its lines, if it has any, and returns their count. */
+export async function updateReportTotals(context: Context, reportId: string): Promise<number> {
   const totals = await context.db
     .selectFrom('expenseLines')
     .select((eb) => [
@@ -34,7 +39,14 @@ export async function refreshReportTotals(context: UserContext, reportId: string
     ])
     .where('reportId', '=', reportId)
     .executeTakeFirstOrThrow();
-  if (totals.lineCount === 0) return deleteApprovalDraft(context, reportSubject, reportId);
-  assertReportSize(totals.lineCount);
-  await context.db.updateTable('expenseReports').set(totals).where('id', '=', reportId).execute();
+  if (totals.lineCount > 0)
+    await context.db.updateTable('expenseReports').set(totals).where('id', '=', reportId).execute();
+  return totals.lineCount;
+}
+
+/** Recomputes a draft report from its lines, and deletes it when none is left. */
+export async function refreshDraftReport(context: UserContext, reportId: string): Promise<void> {
+  const lineCount = await updateReportTotals(context, reportId);
+  if (lineCount === 0) return deleteApprovalDraft(context, reportSubject, reportId);
+  assertReportSize(lineCount);
 }

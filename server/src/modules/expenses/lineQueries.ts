@@ -1,17 +1,28 @@
 import type { ExpenseLine } from '@parvis/core/api/expenses';
 import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { type ApprovalStatus, isEditableStatus } from '@parvis/core/rules/approvals';
+import { isCharge } from '@parvis/core/rules/cards';
+import type { LineFlag } from '@parvis/core/rules/expenses';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor, Context, UserContext } from '../../platform/context';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/errors';
 import type { Tables } from '../../schema/tables';
 import { getApprovalRow } from '../approvals/records';
+import { type MatchingCharge, matchingCharge } from '../cards/matching';
 import { getFileUrl } from '../files/downloads';
+
+export type LinkedCharge = Pick<
+  Tables['cardTransactions'],
+  'kind' | 'status' | 'amountCents' | 'currency' | 'billedCents'
+>;
 
 export type LineRow = Selectable<Tables['expenseLines']> & {
   receiptPageCount: number | null;
   reportStatus: ApprovalStatus | null;
+  charge: LinkedCharge | null;
+  matchingCharge: MatchingCharge | null;
 };
 
 function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines', LineRow> {
@@ -29,6 +40,13 @@ function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines'
         .select('status')
         .whereRef('approvals.id', '=', 'expenseLines.reportId')
         .as('reportStatus'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('cardTransactions as charge')
+          .select(['kind', 'status', 'charge.amountCents', 'charge.currency', 'billedCents'])
+          .whereRef('charge.id', '=', 'expenseLines.cardTransactionId'),
+      ).as('charge'),
+      matchingCharge.as('matchingCharge'),
     ]);
 }
 
@@ -36,13 +54,31 @@ export function getReceiptUrl(line: { id: string; receiptId: string | null }): s
   return getFileUrl(`/expense-lines/${line.id}/receipt`, line.receiptId);
 }
 
+export function isDraftLine({ reportStatus }: LineRow): boolean {
+  return isEditableStatus(reportStatus ?? 'draft');
+}
+
+function getCardFlag(row: LineRow): LineFlag | null {
+  if (!row.charge) return row.paidWith === 'own' && row.matchingCharge ? 'matches_card_charge' : null;
+  if (!isCharge(row.charge)) return 'charge_reversed';
+  return row.charge.billedCents === row.convertedCents ? null : 'charge_differs';
+}
+
+export function listLineFlags(row: LineRow): LineFlag[] {
+  return [row.rateFlag, getCardFlag(row)].filter((flag) => flag !== null);
+}
+
 export function toLine(actor: Actor, row: LineRow): ExpenseLine {
+  const isOwner = row.userId === actor.id;
+  const canLink = isOwner && (isDraftLine(row) || row.paidWith === 'card');
   return {
     ...row,
     receiptUrl: getReceiptUrl(row),
     receiptPageCount: row.receiptPageCount ?? 0,
-    flags: row.rateFlag ? [row.rateFlag] : [],
-    editable: row.userId === actor.id && isEditableStatus(row.reportStatus ?? 'draft'),
+    billedCents: row.charge && (isCharge(row.charge) ? row.charge.billedCents : 0),
+    matchingCharge: canLink && !row.matchingCharge?.isLinked ? row.matchingCharge : null,
+    flags: listLineFlags(row),
+    editable: isOwner && isDraftLine(row),
   };
 }
 
@@ -68,6 +104,10 @@ export async function listOwnLines(
     .$if(unreported === true, (builder) => builder.where('reportId', 'is', null));
   const page = await fetchPage(query, pageQuery, { columns: ['date', 'sequence'], direction: 'desc' });
   return mapPage(page, (row) => toLine(context.actor, row));
+}
+
+export function findLinkedLineRow(context: Context, cardTransactionId: string): Promise<LineRow | undefined> {
+  return selectLines(context).where('cardTransactionId', '=', cardTransactionId).executeTakeFirst();
 }
 
 export function listReportLineRows(context: Context, reportId: string): Promise<LineRow[]> {

@@ -14,11 +14,15 @@ import { ApiError, assertValid } from '../../platform/errors';
 import { beginApprovalEdit } from '../approvals/submissions';
 import { assertAttachable } from '../files/uploads';
 import { findReferenceRate } from '../rates/rates';
-import { beginDraftChange, refreshReportTotals } from './drafts';
+import { claimCharge } from './cardLines';
+import { beginDraftChange, refreshDraftReport } from './drafts';
 import { getLine, getLineRow, type LineRow } from './lineQueries';
 import { reportSubject } from './subject';
 
-type PricedFields = Pick<LineRow, 'date' | 'amountCents' | 'currency' | 'vatCents' | 'chargedCents'>;
+type PricedFields = Pick<
+  LineRow,
+  'date' | 'amountCents' | 'currency' | 'vatCents' | 'chargedCents' | 'cardTransactionId'
+>;
 type Pricing = LineConversion & Pick<LineRow, 'chargedCents' | 'referenceRate'>;
 
 const lineDefaults = {
@@ -28,6 +32,7 @@ const lineDefaults = {
   vatCents: null,
   chargedCents: null,
   reportId: null,
+  cardTransactionId: null,
 } as const;
 
 /** Validates the line's amounts and converts them. The rate of `savedLine` is kept while it applies. */
@@ -65,7 +70,8 @@ export async function createLine(
   await beginDraftChange(context);
   if (await isRepeatedCreate(context, 'expenseLines', 'userId', id)) return getLine(context, id);
 
-  const line = { ...lineDefaults, ...fields };
+  const chargeFields = fields.cardTransactionId ? await claimCharge(context, fields.cardTransactionId) : null;
+  const line = { ...lineDefaults, ...fields, ...chargeFields };
   const pricing = await priceLine(context, line);
   if (line.receiptId) await assertReceiptAttachable(context, line.receiptId);
   if (line.reportId) await beginApprovalEdit(context, reportSubject, line.reportId);
@@ -74,16 +80,23 @@ export async function createLine(
     .insertInto('expenseLines')
     .values({ ...line, ...pricing, id, userId: context.actor.id })
     .execute();
-  if (line.reportId) await refreshReportTotals(context, line.reportId);
+  if (line.reportId) await refreshDraftReport(context, line.reportId);
   return getLine(context, id);
+}
+
+/** Overrides instead of rejecting, since an edit made offline may carry the amount from before a settlement. */
+function keepChargeFields(savedLine: LineRow, changes: ExpenseLineChanges): ExpenseLineChanges {
+  const { cardTransactionId, amountCents, currency, chargedCents, paidWith } = savedLine;
+  return cardTransactionId ? { ...changes, amountCents, currency, chargedCents, paidWith } : changes;
 }
 
 export async function updateLine(
   context: UserContext,
   id: string,
-  changes: ExpenseLineChanges,
+  requestedChanges: ExpenseLineChanges,
 ): Promise<ExpenseLine> {
   const savedLine = await beginLineEdit(context, id);
+  const changes = keepChargeFields(savedLine, requestedChanges);
   const { amountCents, currency } = { ...savedLine, ...changes };
   // A charged amount describes one amount in one currency, so it does not outlive them.
   const isSameAmount = amountCents === savedLine.amountCents && currency === savedLine.currency;
@@ -96,12 +109,12 @@ export async function updateLine(
     .set({ ...changes, ...pricing })
     .where('id', '=', id)
     .execute();
-  if (line.reportId) await refreshReportTotals(context, line.reportId);
+  if (line.reportId) await refreshDraftReport(context, line.reportId);
   return getLine(context, id);
 }
 
 export async function deleteLine(context: UserContext, id: string): Promise<void> {
   const { reportId } = await beginLineEdit(context, id);
   await context.db.deleteFrom('expenseLines').where('id', '=', id).execute();
-  if (reportId) await refreshReportTotals(context, reportId);
+  if (reportId) await refreshDraftReport(context, reportId);
 }

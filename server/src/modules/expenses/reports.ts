@@ -5,15 +5,19 @@ import type { UserContext } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/expressions';
 import { isRepeatedCreate } from '../../platform/database/locks';
 import { ApiError, assertValid, createNotFoundError } from '../../platform/errors';
+import { rejectRequest } from '../approvals/decisions';
+import { getApprovalRow } from '../approvals/records';
 import {
   beginApprovalEdit,
   createApprovalDraft,
   deleteApprovalDraft,
   submitApproval,
+  withdrawApproval,
 } from '../approvals/submissions';
 import { lockForAction } from '../approvals/transitions';
-import { assertReportSize, beginDraftChange, refreshReportTotals } from './drafts';
-import { listReportLineRows } from './lineQueries';
+import { syncReportLines } from './cardLines';
+import { assertReportSize, beginDraftChange, lockDrafts, refreshDraftReport } from './drafts';
+import { listLineFlags, listReportLineRows } from './lineQueries';
 import { reportSubject } from './subject';
 
 async function detachLines({ db }: UserContext, reportId: string): Promise<void> {
@@ -39,7 +43,7 @@ async function attachLines(
   if (reportedLineIds.length > 0) throw new ApiError('line_in_other_report', {}, { ids: reportedLineIds });
 
   await db.updateTable('expenseLines').set({ reportId }).where(isAnyOf('id', lineIds)).execute();
-  await refreshReportTotals(context, reportId);
+  await refreshDraftReport(context, reportId);
 }
 
 /** Returns the report's id. */
@@ -80,9 +84,10 @@ export async function deleteReport(context: UserContext, id: string): Promise<vo
 /** Throws the first violation, with the ids of all the lines that share it. */
 async function assertLinesSubmittable(context: UserContext, reportId: string): Promise<void> {
   const lines = await listReportLineRows(context, reportId);
-  const failures = lines.flatMap(({ id, convertedCents, receiptId }) => {
+  const failures = lines.flatMap((line) => {
+    const { id, convertedCents, receiptId } = line;
     const violation = validateLineSubmission(
-      { convertedCents, hasReceipt: receiptId !== null },
+      { convertedCents, hasReceipt: receiptId !== null, flags: listLineFlags(line) },
       context.company,
     );
     return violation ? [{ id, violation }] : [];
@@ -97,6 +102,23 @@ export async function submitReport(context: UserContext, id: string): Promise<vo
   const approval = await lockForAction(context, reportSubject, id, 'submit');
   await assertLinesSubmittable(context, id);
   await submitApproval(context, reportSubject, approval);
+}
+
+export async function withdrawReport(context: UserContext, id: string): Promise<void> {
+  await beginDraftChange(context);
+  await withdrawApproval(context, reportSubject, id);
+  await syncReportLines(context, id);
+}
+
+export async function rejectReport(
+  context: UserContext,
+  id: string,
+  rejection: { version: number; reason: string },
+): Promise<void> {
+  const { userId } = await getApprovalRow(context, reportSubject.type, id);
+  await lockDrafts(context, userId);
+  await rejectRequest(context, reportSubject, id, rejection);
+  await syncReportLines(context, id);
 }
 
 /** Returns the id of the report that wraps the line. */

@@ -1,12 +1,20 @@
 import type { expenseEndpoints } from '@parvis/core/api/expenses';
 import type { Routes } from '../../platform/http/routeTypes';
-import { approveRequest, markRequestPaid, rejectRequest } from '../approvals/decisions';
-import { withdrawApproval } from '../approvals/submissions';
+import { approveRequest, markRequestPaid } from '../approvals/decisions';
 import { downloadFile } from '../files/downloads';
+import { linkLine } from './cardLines';
 import { getLine, getLineRow, listOwnLines } from './lineQueries';
 import { createLine, deleteLine, updateLine } from './lines';
 import { getReport, listOwnReports, listQueuedReports } from './reportQueries';
-import { createReport, deleteReport, submitLine, submitReport, updateReport } from './reports';
+import {
+  createReport,
+  deleteReport,
+  rejectReport,
+  submitLine,
+  submitReport,
+  updateReport,
+  withdrawReport,
+} from './reports';
 import { reportSubject } from './subject';
 
 export const expenseRoutes: Routes<typeof expenseEndpoints> = {
@@ -18,6 +26,10 @@ export const expenseRoutes: Routes<typeof expenseEndpoints> = {
   'GET /expense-lines/:id/receipt': {
     withScope: (scope, { params, query }) =>
       downloadFile(scope, query, async (context) => (await getLineRow(context, params.id)).receiptId),
+  },
+  'POST /expense-lines/:id/link': async (context, { params, body }) => {
+    await linkLine(context, params.id, body.cardTransactionId);
+    return getLine(context, params.id);
   },
   'POST /expense-lines/:id/submit': async (context, { params }) =>
     getReport(context, await submitLine(context, params.id)),
@@ -36,7 +48,7 @@ export const expenseRoutes: Routes<typeof expenseEndpoints> = {
     return getReport(context, params.id);
   },
   'POST /expense-reports/:id/withdraw': async (context, { params }) => {
-    await withdrawApproval(context, reportSubject, params.id);
+    await withdrawReport(context, params.id);
     return getReport(context, params.id);
   },
   'POST /expense-reports/:id/approve': async (context, { params, body }) => {
@@ -44,7 +56,7 @@ export const expenseRoutes: Routes<typeof expenseEndpoints> = {
     return getReport(context, params.id);
   },
   'POST /expense-reports/:id/reject': async (context, { params, body }) => {
-    await rejectRequest(context, reportSubject, params.id, body);
+    await rejectReport(context, params.id, body);
     return getReport(context, params.id);
   },
   'POST /expense-reports/:id/reimburse': async (context, { params }) => {
