@@ -20,6 +20,7 @@ test('every company table has the forced isolation policy', async () => {
     'company_domains',
     'kysely_migration',
     'kysely_migration_lock',
+    'towns',
   ]);
 });
 
