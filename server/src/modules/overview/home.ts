@@ -5,6 +5,9 @@ import { countBounded } from '../../platform/database/expressions';
 import { getQueueCondition } from '../approvals/queues';
 import { selectApprovals } from '../approvals/records';
 import { getOwnStageCondition } from '../expenses/reportQueries';
+import { listPosts } from '../news/postQueries';
+
+const firstFeedPageSize = 10;
 
 function countWaitingItems(context: UserContext): Promise<Home['counts']> {
   const { db, actor } = context;
@@ -32,5 +35,8 @@ function countWaitingItems(context: UserContext): Promise<Home['counts']> {
 }
 
 export async function getHome(context: UserContext): Promise<Home> {
-  return { counts: await countWaitingItems(context) };
+  return {
+    counts: await countWaitingItems(context),
+    feed: await listPosts(context, { status: 'published', limit: firstFeedPageSize }),
+  };
 }
