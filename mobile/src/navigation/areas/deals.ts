@@ -1,5 +1,14 @@
-import type { ScreenDefinitions, TabDefinitions } from '../screenDefinition';
+import Tag from 'lucide-react-native/icons/tag';
+import { loadLazily, type ScreenDefinitions, type TabDefinitions } from '../screenDefinition';
 
-export const dealScreens = {} satisfies ScreenDefinitions;
+function importArea(): Promise<typeof import('../../screens/deals')> {
+  return import('../../screens/deals');
+}
 
-export const dealTabs = {} satisfies TabDefinitions;
+export const dealScreens = {
+  Deal: { path: 'deals/:id', title: 'Deal', component: loadLazily(importArea, 'DealScreen') },
+} satisfies ScreenDefinitions;
+
+export const dealTabs = {
+  Deals: { path: 'deals', title: 'Deals', icon: Tag, component: loadLazily(importArea, 'DealsScreen') },
+} satisfies TabDefinitions;

@@ -1,0 +1,2 @@
+export { DealScreen } from './DealScreen';
+export { DealsScreen } from './DealsScreen';
