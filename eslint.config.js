@@ -97,6 +97,8 @@ export default defineConfig(
   { ignores: appSource, rules: { 'expo/no-env-var-destructuring': 'off' } },
   checkTypes(nodeSource, 'tsconfig.node.json'),
   checkTypes(appSource, 'tsconfig.app.json'),
+  checkTypes(['mobile/web/serviceWorker.ts'], 'tsconfig.worker.json'),
+  { files: ['**/*.mts'], extends: [typescriptEslint.configs.recommended] },
 
   restrictImports(['{core,server}/src/**/*.ts'], []),
   restrictImports(['core/src/{rules,messages}/**/*.ts'], [largeModuleImport, ...forbidDirectories(['api'])]),

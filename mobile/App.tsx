@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { isApiUrlAllowed } from './src/config/api';
 import { PreferencesProvider, usePreferences } from './src/context/PreferencesContext';
 import { PushGatewayContext } from './src/context/PushGatewayContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { ToastProvider } from './src/context/ToastContext';
 import type { PushGateway } from './src/lib/pushGateway';
 import { AppRoot } from './src/navigation/AppRoot';
+import { InsecureAddressScreen } from './src/screens/auth/InsecureAddressScreen';
 
 type Props = { pushGateway?: PushGateway };
 
@@ -24,11 +26,15 @@ export function App({ pushGateway }: Props): ReactNode {
           <ThemedStatusBar />
           <ErrorBoundary>
             <PushGatewayContext value={pushGateway}>
-              <SessionProvider>
-                <ToastProvider>
-                  <AppRoot />
-                </ToastProvider>
-              </SessionProvider>
+              {isApiUrlAllowed ? (
+                <SessionProvider>
+                  <ToastProvider>
+                    <AppRoot />
+                  </ToastProvider>
+                </SessionProvider>
+              ) : (
+                <InsecureAddressScreen />
+              )}
             </PushGatewayContext>
           </ErrorBoundary>
         </PreferencesProvider>

@@ -10,9 +10,12 @@ import { createPool } from './platform/database/pool';
 import { createDatabase } from './platform/database/queryBuilder';
 import { StartupError } from './platform/errors';
 import { registerContractRoutes } from './platform/http/contractRoutes';
+import { registerHealthChecks } from './platform/http/health';
 import { createHttpServer } from './platform/http/httpServer';
 import { registerWebApp } from './platform/http/webApp';
 import { createJobQueue } from './platform/jobs';
+import { joinCluster } from './platform/realtime/cluster';
+import { startSessionChecks } from './platform/realtime/sessionCheck';
 import { createSocketServer, requireSocketAuthentication } from './platform/realtime/socketServer';
 import type { Settings } from './platform/settings';
 import { createSmtpMailer } from './platform/smtp';
@@ -38,6 +41,12 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     sockets: createSocketServer(settings),
     jobQueue: createJobQueue(pool),
   };
+  const leaveCluster = await joinCluster(services);
+  if (settings.metricsAddress) {
+    const { serveMetrics } = await import('./platform/http/metrics');
+    await serveMetrics(settings.metricsAddress, { app, pool, sockets: services.sockets });
+  }
+  registerHealthChecks(app, pool);
   registerContractRoutes(app, services, routes);
   await registerWebApp(app);
   requireSocketAuthentication(services);
@@ -45,6 +54,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   connectCardIssuer(services, syncLinkedLine);
   services.sockets.attach(app.server);
   await services.jobQueue.start(services, jobs);
+  const stopSessionChecks = startSessionChecks(services);
 
   await app.listen({ host: settings.host, port: settings.port }).catch((error: unknown) => {
     throw new StartupError(
@@ -55,9 +65,11 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   async function stopServer(): Promise<void> {
     // Closing the transports, unlike disconnecting the sockets, makes the clients reconnect.
     services.sockets.engine.close();
+    stopSessionChecks();
     await app.close();
     await services.jobQueue.stop();
     await stopChildWorkers();
+    await leaveCluster();
     services.mailer.close();
     await database.destroy();
   }

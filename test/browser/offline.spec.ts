@@ -103,3 +103,12 @@ test('a review queue is never stored on the device', async ({ team, openApp }) =
   await page.waitForFunction(() => localStorage.getItem('parvis.cache')?.includes('Bakery'));
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Emma Laurent');
 });
+
+test('the web app opens with no network after a first visit', async ({ team, openApp }) => {
+  const page = await openApp(team.employee, '', { serviceWorkers: 'allow' });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.goto('/app/expenses/new');
+  await savePendingLine(page);
+  await expect(getText(page, 'Offline')).toBeVisible();
+});

@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 import { expect } from '@playwright/test';
+import { HttpClient } from '../../dev/server/httpClient';
 import { getButton, getField, getText } from '../support/browserPages';
 import { hrEmail, runProgram, test } from '../support/production';
 
@@ -71,4 +74,67 @@ test('add-company outside the euro asks for the rate, without a stack trace', as
   await expect(installation.addCompany({ currency: 'CHF' })).rejects.toMatchObject({
     stderr: 'A company in CHF needs --euro-rate: the number of CHF per euro.\n',
   });
+});
+
+test('two nodes that start together migrate an empty database once', async ({ installation }) => {
+  const servers = await Promise.all([installation.startServer(), installation.startServer()]);
+  expect(await Promise.all(servers.map(async ({ url }) => (await fetch(`${url}/ready`)).status))).toEqual([
+    200, 200,
+  ]);
+});
+
+test('scripts are compressed and cached for good', async ({ installation }) => {
+  const { url } = await installation.startServer();
+  const [, scriptPath] = /<script src="([^"]+)"/.exec(await (await fetch(`${url}/app/`)).text());
+  const { headers } = await fetch(url + scriptPath, { headers: { 'accept-encoding': 'br' } });
+  expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual([
+    'br',
+    'public, max-age=31536000, immutable',
+  ]);
+});
+
+test('metrics are served on their own port only', async ({ installation }) => {
+  const server = await installation.startServer({ METRICS_PORT: '0' });
+  const [, metricsUrl] = /Metrics served at ([^"]+)/.exec(server.getOutput());
+  expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
+  expect(await (await fetch(`${metricsUrl}/metrics`)).text()).toContain(
+    'parvis_http_request_duration_seconds_count{',
+  );
+});
+
+test('logs carry request ids but no address, code, token or query', async ({ installation }) => {
+  await installation.addCompany();
+  const server = await installation.startServer();
+  const client = new HttpClient(server.url);
+  const [code] = await Promise.all([
+    installation.inbox.waitForCode(hrEmail),
+    client.call('POST /auth/code', { body: { email: hrEmail } }),
+  ]);
+  const { token } = await client.call('POST /auth/verify', { body: { email: hrEmail, code } });
+  await new HttpClient(server.url, token).call('GET /users', { query: { q: 'confidential' } });
+  await server.stop();
+  expect(server.getOutput()).toMatch(/"reqId":"[\w-]{36}".*"route":"\/users"/);
+  expect(server.getOutput()).not.toMatch(new RegExp(`\\b${code}\\b|${token}|${hrEmail}|confidential`));
+});
+
+test('SIGTERM lets a request in flight finish', async ({ installation }) => {
+  await installation.addCompany();
+  const server = await installation.startServer();
+  const request = httpRequest(`${server.url}/auth/code`, {
+    method: 'POST',
+    agent: false,
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(request, 'continue');
+  const exitCode = server.stop();
+  await expect
+    .poll(() =>
+      fetch(`${server.url}/ready`).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
+    )
+    .toBe(false);
+  const [response] = await once(request.end(JSON.stringify({ email: hrEmail })), 'response');
+  expect([response.statusCode, await exitCode]).toEqual([200, 0]);
 });

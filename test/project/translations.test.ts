@@ -48,7 +48,9 @@ test('every translation is used', () => {
 
 test('every string with a count has a singular in both languages', () => {
   const countKeys = [...stringLiterals].filter((key) => key.includes('{{count}}'));
-  expect(countKeys.filter((key) => !(key in french && `${key}_one` in french && `${key}_one` in englishPlurals))).toEqual([]);
+  expect(
+    countKeys.filter((key) => !(key in french && `${key}_one` in french && `${key}_one` in englishPlurals)),
+  ).toEqual([]);
 });
 
 test('a translation has the placeholders of its key', () => {

@@ -24,7 +24,9 @@ test('three concurrent reports hide a deal from the list', async () => {
 });
 
 test('a hidden deal’s photo is not served to colleagues', async () => {
-  const { colleague, deal } = await createHiddenDeal(async ({ employee }) => ({ photoId: await uploadPhoto(employee) }));
+  const { colleague, deal } = await createHiddenDeal(async ({ employee }) => ({
+    photoId: await uploadPhoto(employee),
+  }));
   expect((await colleague.fetchPath(deal.photoUrl)).status).toBe(404);
 });
 
@@ -63,5 +65,7 @@ test('a deal expires when its last day ends in the company’s time zone', async
 
 test('a past expiry date is rejected', async () => {
   const { employee } = await server.createTeam();
-  await expect(createDeal(employee, { expiresAt: '2020-01-01' })).rejects.toMatchObject({ code: 'deal_expiry_in_past' });
+  await expect(createDeal(employee, { expiresAt: '2020-01-01' })).rejects.toMatchObject({
+    code: 'deal_expiry_in_past',
+  });
 });

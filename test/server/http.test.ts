@@ -59,3 +59,20 @@ test.each([{ limit: 101 }, { cursor: Buffer.from('a\x1fb').toString('base64url')
     await expect(employee.call('GET /expense-lines', { query })).rejects.toMatchObject({ status: 422 });
   },
 );
+
+test('a request from another origin gets no CORS permission', async () => {
+  const { headers } = await employee.fetchPath('/me', { headers: { origin: 'https://other.example' } });
+  expect(headers.get('access-control-allow-origin')).toBeNull();
+});
+
+test('a full database queue gets a 503, and the server recovers', async () => {
+  let releaseConnections;
+  const blocker = new Promise((resolve) => (releaseConnections = resolve));
+  const transactions = Array.from({ length: 1020 }, () =>
+    server.services.database.transaction().execute(() => blocker),
+  );
+  const overloadedResponse = await employee.fetchPath('/me');
+  releaseConnections();
+  await Promise.all(transactions);
+  expect([overloadedResponse.status, (await employee.fetchPath('/me')).status]).toEqual([503, 200]);
+});

@@ -20,6 +20,8 @@ export async function createAppPage(
   const context = await browser.newContext({
     baseURL,
     viewport: phoneViewport,
+    // A service worker would hide requests from `page.route`.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },

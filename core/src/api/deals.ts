@@ -3,7 +3,17 @@ import { dealActions, dealStatuses, maxDealDescriptionLength } from '../rules/de
 import type { Endpoints } from './endpoint';
 import { imageQuerySchema } from './files';
 import { personSchema } from './people';
-import { centsSchema, createPageSchema, createTextSchema, idSchema, instantSchema, nameSchema, pageQuerySchema, plainDateSchema, searchSchema } from './schemas';
+import {
+  centsSchema,
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  pageQuerySchema,
+  plainDateSchema,
+  searchSchema,
+} from './schemas';
 
 const dealFieldsSchema = z.object({
   title: nameSchema,
@@ -40,12 +50,35 @@ const dealQuerySchema = pageQuerySchema.extend({ q: searchSchema, mine: z.string
 export type DealQuery = z.output<typeof dealQuerySchema>;
 
 export const dealEndpoints = {
-  'GET /deals': { summary: 'List the active deals, or all of the caller’s own, newest first', access: 'member', query: dealQuerySchema, response: createPageSchema(dealSchema) },
+  'GET /deals': {
+    summary: 'List the active deals, or all of the caller’s own, newest first',
+    access: 'member',
+    query: dealQuerySchema,
+    response: createPageSchema(dealSchema),
+  },
   'POST /deals': { summary: 'Post a deal', access: 'member', body: newDealSchema, response: dealSchema },
   'GET /deals/:id': { summary: 'Get a deal', access: 'member', response: dealSchema },
-  'PATCH /deals/:id': { summary: 'Change one’s own deal', access: 'member', body: dealChangesSchema, response: dealSchema },
+  'PATCH /deals/:id': {
+    summary: 'Change one’s own deal',
+    access: 'member',
+    body: dealChangesSchema,
+    response: dealSchema,
+  },
   'DELETE /deals/:id': { summary: 'Delete a deal, as its author or as HR', access: 'member' },
-  'GET /deals/:id/photo': { summary: 'Download a deal’s photo', access: 'member', query: imageQuerySchema, response: 'file' },
-  'POST /deals/:id/report': { summary: 'Report a deal. Each person counts once, ever', access: 'member', response: dealSchema },
-  'POST /deals/:id/restore': { summary: 'Dismiss a deal’s reports, which shows it again', access: 'hr', response: dealSchema },
+  'GET /deals/:id/photo': {
+    summary: 'Download a deal’s photo',
+    access: 'member',
+    query: imageQuerySchema,
+    response: 'file',
+  },
+  'POST /deals/:id/report': {
+    summary: 'Report a deal. Each person counts once, ever',
+    access: 'member',
+    response: dealSchema,
+  },
+  'POST /deals/:id/restore': {
+    summary: 'Dismiss a deal’s reports, which shows it again',
+    access: 'hr',
+    response: dealSchema,
+  },
 } as const satisfies Endpoints;

@@ -30,6 +30,11 @@ export const commonErrors = {
     en: 'Something went wrong on our side. Please try again',
     fr: 'Une erreur est survenue de notre côté. Veuillez réessayer',
   },
+  unavailable: {
+    status: 503,
+    en: 'The server is busy. Please try again shortly',
+    fr: 'Le serveur est occupé. Veuillez réessayer dans un instant',
+  },
   invalid_input: { en: '{{field}}: {{cause}}', fr: '{{field}} : {{cause}}' },
   cursor_invalid: {
     en: 'cursor is not a nextCursor of this list',

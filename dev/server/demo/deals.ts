@@ -18,18 +18,45 @@ const tickets = `<g stroke="#FFFFFF" stroke-width="8">
 export async function seedDeals(demo: Demo): Promise<void> {
   const { employee, engineer, payrollOfficer, glassblower, assembler, designer, salesperson } = demo.people;
   setDaysAgo(demo, 6);
-  await glassblower.call('POST /deals', { body: { title: '15 % off at the Croix-Rousse climbing gym', description: 'Show your badge at the desk. It applies to single entries and ten-visit cards.', expiresAt: getDateInDays(60) } });
+  await glassblower.call('POST /deals', {
+    body: {
+      title: '15 % off at the Croix-Rousse climbing gym',
+      description: 'Show your badge at the desk. It applies to single entries and ten-visit cards.',
+      expiresAt: getDateInDays(60),
+    },
+  });
 
   setDaysAgo(demo, 3);
   await payrollOfficer.call('POST /deals', {
-    body: { title: 'Cinema tickets at the group price', description: 'I am ordering a book of fifty. Write to me with how many you want; they are valid for a year.', priceCents: 6_90, photoId: await payrollOfficer.uploadFile(await drawPicture('#FFF1DC', tickets)), expiresAt: getDateInDays(9) },
+    body: {
+      title: 'Cinema tickets at the group price',
+      description:
+        'I am ordering a book of fifty. Write to me with how many you want; they are valid for a year.',
+      priceCents: 6_90,
+      photoId: await payrollOfficer.uploadFile(await drawPicture('#FFF1DC', tickets)),
+      expiresAt: getDateInDays(9),
+    },
   });
 
   setDaysAgo(demo, 1);
   await employee.call('POST /deals', {
-    body: { title: 'City bike, size M', description: 'Serviced in the autumn, with new tyres and a lock. You can try it in the courtyard at lunchtime.', priceCents: 120_00, photoId: await employee.uploadFile(await drawPicture('#DDEBFF', bicycle)), expiresAt: getDateInDays(20) },
+    body: {
+      title: 'City bike, size M',
+      description:
+        'Serviced in the autumn, with new tyres and a lock. You can try it in the courtyard at lunchtime.',
+      priceCents: 120_00,
+      photoId: await employee.uploadFile(await drawPicture('#DDEBFF', bicycle)),
+      expiresAt: getDateInDays(20),
+    },
   });
 
-  const { id } = await assembler.call('POST /deals', { body: { title: 'Double your savings in a month', description: 'My cousin has a trading method. Ask me for the referral link.', expiresAt: getDateInDays(30) } });
-  for (const reporter of [engineer, designer, salesperson]) await reporter.call('POST /deals/:id/report', { params: { id } });
+  const { id } = await assembler.call('POST /deals', {
+    body: {
+      title: 'Double your savings in a month',
+      description: 'My cousin has a trading method. Ask me for the referral link.',
+      expiresAt: getDateInDays(30),
+    },
+  });
+  for (const reporter of [engineer, designer, salesperson])
+    await reporter.call('POST /deals/:id/report', { params: { id } });
 }

@@ -13,7 +13,7 @@ let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** The app is online when its server answers. While it does not, this keeps asking, with backoff. */
 export async function probeServer(retryDelayMs = firstProbeDelayMs): Promise<void> {
-  const isReachable = await axios.get(`${apiUrl}/health`, { timeout: probeTimeoutMs }).then(
+  const isReachable = await axios.get(`${apiUrl}/ready`, { timeout: probeTimeoutMs }).then(
     () => true,
     () => false,
   );

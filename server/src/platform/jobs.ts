@@ -12,6 +12,8 @@ export type Job = {
   name: string;
   /** Requests within this delay share one run. */
   delayMs?: number;
+  /** Runs each hour instead of each minute. */
+  hourly?: true;
   run: (scope: Scope) => Promise<void>;
 };
 
@@ -23,20 +25,19 @@ export type JobQueue = {
 
 const payloadSchema = z.object({ companyId: z.string() });
 
-export async function runJobsForAllCompanies(services: Services, jobs: Job[]): Promise<void> {
+async function runJobForAllCompanies(services: Services, job: Job): Promise<void> {
   const companies = await services.database.selectFrom('companyDomains').select('id').execute();
   for (const { id: companyId } of companies) {
-    for (const job of jobs) {
-      await job.run(createCompanyScope(services, companyId)).catch((error: unknown) => {
-        services.logger.error({ err: error, job: job.name, companyId }, 'job failed');
-      });
-    }
+    await job.run(createCompanyScope(services, companyId)).catch((error: unknown) => {
+      services.logger.error({ err: error, job: job.name, companyId }, 'job failed');
+    });
   }
 }
 
 function createTaskList(services: Services, jobs: Job[]): TaskList {
-  const taskList: TaskList = { sweep: () => runJobsForAllCompanies(services, jobs) };
+  const taskList: TaskList = {};
   for (const job of jobs) {
+    taskList[`scheduled_${job.name}`] = () => runJobForAllCompanies(services, job);
     taskList[job.name] = (payload) =>
       job.run(createCompanyScope(services, payloadSchema.parse(payload).companyId));
   }
@@ -51,10 +52,12 @@ export function createJobQueue(pool: pg.Pool): JobQueue {
     async start(services, jobs) {
       runner = await run({
         pgPool: pool,
-        concurrency: 4,
+        concurrency: 6,
         noHandleSignals: true,
         taskList: createTaskList(services, jobs),
-        crontab: '* * * * * sweep ?max=1&jobKey=sweep',
+        crontab: jobs
+          .map(({ name, hourly }) => `${hourly ? 17 : '*'} * * * * scheduled_${name} ?max=1&jobKey=${name}`)
+          .join('\n'),
         logger: new Logger(() => (level, message) => {
           if (String(level) === 'error') services.logger.error(message);
         }),

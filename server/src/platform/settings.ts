@@ -14,6 +14,7 @@ export type Settings = {
   trustedProxies: string[];
   corsOrigins: string[];
   mapTiles?: { urlTemplate: string; attribution: string };
+  metricsAddress?: { host: string; port: number };
   logLevel: string;
 };
 
@@ -34,6 +35,8 @@ const originSchema = z
   .refine((url) => new URL(url).pathname === '/', 'must have no path')
   .transform((url) => new URL(url).origin);
 
+const portSchema = z.coerce.number('must be a port number').int().min(0).max(65535);
+
 const fileSchema = z
   .string()
   .refine(existsSync, 'must be the path of an existing file')
@@ -53,7 +56,9 @@ const variablesSchema = databaseVariablesSchema.extend({
   MAIL_FROM: z.string('is required').includes('@', 'must hold an e-mail address'),
   PUBLIC_URL: originSchema,
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   TLS_CERT_FILE: fileSchema.optional(),
   TLS_KEY_FILE: fileSchema.optional(),
   TRUST_PROXY: createListSchema(
@@ -126,6 +131,10 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
     mapTiles: variables.MAP_TILE_URL
       ? { urlTemplate: variables.MAP_TILE_URL, attribution: variables.MAP_TILE_ATTRIBUTION }
       : undefined,
+    metricsAddress:
+      variables.METRICS_PORT === undefined
+        ? undefined
+        : { host: variables.METRICS_HOST, port: variables.METRICS_PORT },
     logLevel: variables.LOG_LEVEL,
   };
   assertEncryptedTransport(settings);

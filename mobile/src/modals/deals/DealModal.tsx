@@ -38,24 +38,41 @@ export function DealModal({ deal, onClose }: Props): ReactNode {
     defaultValues: {
       title: deal?.title ?? '',
       description: deal?.description ?? '',
-      price: typeof deal?.priceCents === 'number' ? formatAmountInput(deal.priceCents, currency, language) : '',
+      price:
+        typeof deal?.priceCents === 'number' ? formatAmountInput(deal.priceCents, currency, language) : '',
       expiresAt: deal?.expiresAt ?? addDays(today, defaultDurationDays),
       photo: deal?.photoUrl ?? null,
     },
   });
   const titleField = useField(form, 'title', (text) => validateRequiredText(text, limits.nameLength));
-  const descriptionField = useField(form, 'description', (text) => validateLength(text, maxDealDescriptionLength));
+  const descriptionField = useField(form, 'description', (text) =>
+    validateLength(text, maxDealDescriptionLength),
+  );
   const priceField = useField(form, 'price', (text) => validateOptionalAmount(text, currency));
-  const expiryField = useField(form, 'expiresAt', (date) => validatePlainDate(date) ?? validateDealExpiry(date, today));
+  const expiryField = useField(
+    form,
+    'expiresAt',
+    (date) => validatePlainDate(date) ?? validateDealExpiry(date, today),
+  );
   const photoField = useField(form, 'photo');
 
   async function saveDeal({ price, photo, ...values }: DealValues): Promise<void> {
-    const fields = { ...values, priceCents: parseAmount(price, currency).cents, photoId: await resolveImageId(photo, uploadFile) };
+    const fields = {
+      ...values,
+      priceCents: parseAmount(price, currency).cents,
+      photoId: await resolveImageId(photo, uploadFile),
+    };
     await (deal ? updateDeal(deal.id, fields) : createDeal({ ...fields, id: newId }));
   }
 
   return (
-    <FormModal title={deal ? t('Edit deal') : t('Post a deal')} form={form} submitLabel={deal ? t('Save') : t('Post the deal')} onSubmit={saveDeal} onClose={onClose}>
+    <FormModal
+      title={deal ? t('Edit deal') : t('Post a deal')}
+      form={form}
+      submitLabel={deal ? t('Save') : t('Post the deal')}
+      onSubmit={saveDeal}
+      onClose={onClose}
+    >
       <TextField {...titleField} label={t('Title')} />
       <TextField {...descriptionField} label={t('Description')} lineCount={3} />
       <AmountField {...priceField} label={t('Price (optional)')} currency={currency} />

@@ -31,7 +31,12 @@ export function DealStatusPill({ deal }: Props): ReactNode {
   const { formatPlainDate } = useFormatters();
   if (deal.status === 'hidden') return <Pill label={t('Hidden for review')} tone="danger" />;
   if (deal.status === 'expired') return <Pill label={t('Expired', { context: 'deal' })} />;
-  return <Pill label={t('Ends {{date}}', { date: formatPlainDate(deal.expiresAt), context: 'deal' })} tone="primary" />;
+  return (
+    <Pill
+      label={t('Ends {{date}}', { date: formatPlainDate(deal.expiresAt), context: 'deal' })}
+      tone="primary"
+    />
+  );
 }
 
 export function DealCard({ deal }: Props): ReactNode {
@@ -40,15 +45,25 @@ export function DealCard({ deal }: Props): ReactNode {
   return (
     <ListCard onPress={() => navigation.navigate('Deal', { id: deal.id })}>
       <Row gap="md" align="flex-start">
-        {deal.photoUrl ? <ApiImage url={deal.photoUrl} label="" size="thumbnail" style={styles.photo} /> : <IconWell icon={Tag} color="violet" size={photoSize} />}
+        {deal.photoUrl ? (
+          <ApiImage url={deal.photoUrl} label="" size="thumbnail" style={styles.photo} />
+        ) : (
+          <IconWell icon={Tag} color="violet" size={photoSize} />
+        )}
         <Column gap="xs" grow>
-          <Text variant="strong" numberOfLines={2}>{deal.title}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {deal.title}
+          </Text>
           {price !== undefined && <Text variant="amount">{price}</Text>}
-          <Text color="secondaryText" numberOfLines={2}>{deal.description}</Text>
+          <Text color="secondaryText" numberOfLines={2}>
+            {deal.description}
+          </Text>
         </Column>
       </Row>
       <Row justify="space-between" wrap>
-        <Text variant="caption" color="mutedText">{deal.author.name}</Text>
+        <Text variant="caption" color="mutedText">
+          {deal.author.name}
+        </Text>
         <DealStatusPill deal={deal} />
       </Row>
     </ListCard>

@@ -40,24 +40,54 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => unknown 
     navigation.goBack();
   }
 
-  const contactButton = !isAuthor && <IconButton icon={MessageCircle} color="primaryText" label={t('Write to {{name}}', { name: author.name })} onPress={() => linkTo(`/app/direct-messages/${author.id}`)} />;
+  const contactButton = !isAuthor && (
+    <IconButton
+      icon={MessageCircle}
+      color="primaryText"
+      label={t('Write to {{name}}', { name: author.name })}
+      onPress={() => linkTo(`/app/direct-messages/${author.id}`)}
+    />
+  );
   return (
     <ScrollPage
       onRefresh={onRefresh}
       actions={[
-        actions.includes('delete') && { label: t('Delete'), variant: 'danger', confirmation: { title: t('Delete this deal?'), message: t('This cannot be undone.') }, run: () => deleteDeal(id).then(() => navigation.goBack()) },
-        actions.includes('report') && { label: t('Report this deal'), icon: Flag, variant: 'secondary', confirmation: { title: t('Report this deal?'), message: t('HR will review it. Its author is not told who reported it.') }, run: handleReport },
+        actions.includes('delete') && {
+          label: t('Delete'),
+          variant: 'danger',
+          confirmation: { title: t('Delete this deal?'), message: t('This cannot be undone.') },
+          run: () => deleteDeal(id).then(() => navigation.goBack()),
+        },
+        actions.includes('report') && {
+          label: t('Report this deal'),
+          icon: Flag,
+          variant: 'secondary',
+          confirmation: {
+            title: t('Report this deal?'),
+            message: t('HR will review it. Its author is not told who reported it.'),
+          },
+          run: handleReport,
+        },
         actions.includes('restore') && { label: t('Keep it'), run: () => restoreDeal(id) },
         actions.includes('edit') && { label: t('Edit'), run: () => setIsEditing(true) },
       ]}
     >
       {deal.photoUrl !== null && <ApiImage url={deal.photoUrl} label={deal.title} style={styles.photo} />}
       <DetailHead title={deal.title} amount={price} status={<DealStatusPill deal={deal} />} />
-      {deal.status === 'hidden' && <Notice tone="warning" message={t('Several people reported this deal. Only its author and HR can see it.')} />}
+      {deal.status === 'hidden' && (
+        <Notice
+          tone="warning"
+          message={t('Several people reported this deal. Only its author and HR can see it.')}
+        />
+      )}
       {deal.reportedByMe && <Notice message={t('You reported this deal.')} />}
       <SectionCard>
         <PersonRow person={author} caption={formatAge(deal.createdAt)} trailing={contactButton} />
-        {deal.description !== '' && <Text variant="paragraph" selectable>{deal.description}</Text>}
+        {deal.description !== '' && (
+          <Text variant="paragraph" selectable>
+            {deal.description}
+          </Text>
+        )}
       </SectionCard>
       {isEditing && <DealModal deal={deal} onClose={() => setIsEditing(false)} />}
     </ScrollPage>
@@ -68,7 +98,9 @@ type Props = { id: string };
 
 export function DealScreen({ id }: Props): ReactNode {
   const query = useDeal(id);
-  return <QueryState query={query}>{(deal) => <DealDetail deal={deal} onRefresh={query.refetch} />}</QueryState>;
+  return (
+    <QueryState query={query}>{(deal) => <DealDetail deal={deal} onRefresh={query.refetch} />}</QueryState>
+  );
 }
 
 const styles = StyleSheet.create({

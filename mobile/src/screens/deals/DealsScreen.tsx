@@ -22,7 +22,12 @@ export function DealsScreen(): ReactNode {
       <Column grow>
         <SearchBox label={t('Search deals')} value={search} onChange={setSearch} />
       </Column>
-      <Chip role="checkbox" label={t('My deals')} selected={showsOwnDeals} onPress={() => setShowsOwnDeals(!showsOwnDeals)} />
+      <Chip
+        role="checkbox"
+        label={t('My deals')}
+        selected={showsOwnDeals}
+        onPress={() => setShowsOwnDeals(!showsOwnDeals)}
+      />
     </Row>
   );
   return (
@@ -32,7 +37,15 @@ export function DealsScreen(): ReactNode {
         items={query.data}
         header={filters}
         renderItem={(deal) => <DealCard deal={deal} />}
-        empty={search ? { icon: SearchX, title: t('Nothing matches your search') } : { icon: Tag, title: t('No deals yet'), message: t('Share a discount, or something that you sell or give away.') }}
+        empty={
+          search
+            ? { icon: SearchX, title: t('Nothing matches your search') }
+            : {
+                icon: Tag,
+                title: t('No deals yet'),
+                message: t('Share a discount, or something that you sell or give away.'),
+              }
+        }
         addButton={{ label: t('Post a deal'), onPress: () => setIsPosting(true) }}
       />
       {isPosting && <DealModal onClose={() => setIsPosting(false)} />}

@@ -10,7 +10,11 @@ import type { Tables } from '../../schema/tables';
 import { getFileUrl } from '../files/downloads';
 import { toPerson } from '../people/directory';
 
-export type DealRow = Selectable<Tables['deals']> & { authorName: string; authorPhotoId: string | null; reportedByMe: boolean };
+export type DealRow = Selectable<Tables['deals']> & {
+  authorName: string;
+  authorPhotoId: string | null;
+  reportedByMe: boolean;
+};
 
 function selectDeals({ db, actor }: UserContext): SelectQueryBuilder<Tables, 'deals' | 'users', DealRow> {
   return db
@@ -18,7 +22,11 @@ function selectDeals({ db, actor }: UserContext): SelectQueryBuilder<Tables, 'de
     .innerJoin('users', 'users.id', 'deals.authorId')
     .selectAll('deals')
     .select(['users.name as authorName', 'users.photoId as authorPhotoId'])
-    .select(sql<boolean>`exists (select from deal_reports where deal_id = deals.id and user_id = ${actor.id})`.as('reportedByMe'));
+    .select(
+      sql<boolean>`exists (select from deal_reports where deal_id = deals.id and user_id = ${actor.id})`.as(
+        'reportedByMe',
+      ),
+    );
 }
 
 export function toDeal({ actor }: UserContext, row: DealRow, today: string): Deal {
@@ -34,8 +42,11 @@ export function toDeal({ actor }: UserContext, row: DealRow, today: string): Dea
 /** A hidden deal is visible only to its author and HR. */
 export async function getDealRow(context: UserContext, id: string): Promise<DealRow> {
   const { actor } = context;
-  const row = await selectDeals(context).where('deals.id', '=', id).executeTakeFirstOrThrow(createNotFoundError);
-  if (row.reports >= reportsToHideDeal && row.authorId !== actor.id && actor.role !== 'hr') throw createNotFoundError();
+  const row = await selectDeals(context)
+    .where('deals.id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (row.reports >= reportsToHideDeal && row.authorId !== actor.id && actor.role !== 'hr')
+    throw createNotFoundError();
   return row;
 }
 
@@ -43,7 +54,10 @@ export async function getDeal(context: UserContext, id: string): Promise<Deal> {
   return toDeal(context, await getDealRow(context, id), getCompanyToday(context));
 }
 
-export async function listDeals(context: UserContext, { q, mine, ...pageQuery }: DealQuery): Promise<Page<Deal>> {
+export async function listDeals(
+  context: UserContext,
+  { q, mine, ...pageQuery }: DealQuery,
+): Promise<Page<Deal>> {
   const today = getCompanyToday(context);
   let query = mine
     ? selectDeals(context).where('authorId', '=', context.actor.id)

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Deal, DealChanges, NewDeal } from '@parvis/core/api/deals';
 import type { NotificationKind } from '@parvis/core/messages/notifications';
-import { type DealAction, listDealActions, reportsToHideDeal, validateDealExpiry } from '@parvis/core/rules/deals';
+import {
+  type DealAction,
+  listDealActions,
+  reportsToHideDeal,
+  validateDealExpiry,
+} from '@parvis/core/rules/deals';
 import { foldText } from '@parvis/core/rules/text';
 import { getCompanyToday, type UserContext } from '../../platform/context';
 import { acquireLock, isRepeatedCreate } from '../../platform/database/locks';
@@ -31,23 +36,45 @@ function assertDealAction({ actor }: UserContext, deal: DealRow, action: DealAct
   if (!listDealActions(deal, actor).includes(action)) throw new ApiError('forbidden');
 }
 
-function notifyAbout(context: UserContext, deal: DealRow, userIds: string[], kind: NotificationKind): Promise<void> {
-  return notifyUsers(context, userIds, { kind, params: { title: deal.title }, targetType: 'deal', targetId: deal.id });
+function notifyAbout(
+  context: UserContext,
+  deal: DealRow,
+  userIds: string[],
+  kind: NotificationKind,
+): Promise<void> {
+  return notifyUsers(context, userIds, {
+    kind,
+    params: { title: deal.title },
+    targetType: 'deal',
+    targetId: deal.id,
+  });
 }
 
 async function publishModerationChange(context: UserContext, deal: DealRow): Promise<void> {
   publishChange(context, [deal.authorId, ...(await listHrUserIds(context))], ['deals', 'moderation']);
 }
 
-function auditModeration(context: UserContext, deal: DealRow, action: 'content_removed' | 'content_restored'): Promise<void> {
-  return recordAuditEntries(context, [{ action, userId: deal.authorId, details: { targetType: 'deal', targetId: deal.id } }]);
+function auditModeration(
+  context: UserContext,
+  deal: DealRow,
+  action: 'content_removed' | 'content_restored',
+): Promise<void> {
+  return recordAuditEntries(context, [
+    { action, userId: deal.authorId, details: { targetType: 'deal', targetId: deal.id } },
+  ]);
 }
 
-export async function createDeal(context: UserContext, { id = randomUUID(), ...fields }: NewDeal): Promise<Deal> {
+export async function createDeal(
+  context: UserContext,
+  { id = randomUUID(), ...fields }: NewDeal,
+): Promise<Deal> {
   const { db, actor, now } = context;
   if (await isRepeatedCreate(context, 'deals', 'authorId', id)) return getDeal(context, id);
   await assertFieldsValid(context, fields);
-  await db.insertInto('deals').values({ ...fields, id, authorId: actor.id, searchText: buildDealSearchText(fields), createdAt: now }).execute();
+  await db
+    .insertInto('deals')
+    .values({ ...fields, id, authorId: actor.id, searchText: buildDealSearchText(fields), createdAt: now })
+    .execute();
   publishChange(context, [actor.id], ['deals']);
   return getDeal(context, id);
 }
@@ -56,7 +83,11 @@ export async function updateDeal(context: UserContext, id: string, changes: Deal
   const deal = await lockDeal(context, id);
   assertDealAction(context, deal, 'edit');
   await assertFieldsValid(context, changes);
-  await context.db.updateTable('deals').set({ ...changes, searchText: buildDealSearchText({ ...deal, ...changes }) }).where('id', '=', id).execute();
+  await context.db
+    .updateTable('deals')
+    .set({ ...changes, searchText: buildDealSearchText({ ...deal, ...changes }) })
+    .where('id', '=', id)
+    .execute();
   await publishModerationChange(context, deal);
   return getDeal(context, id);
 }

@@ -55,14 +55,14 @@ async function prepareRole(databaseUrl: string): Promise<string> {
 // A broken connection fails its pending query and leaves the pool. Without a listener it ends the process.
 function ignoreConnectionError(): void {}
 
-export async function createPool(databaseUrl: string): Promise<pg.Pool> {
+export async function createPool(databaseUrl: string, maxConnections = 12): Promise<pg.Pool> {
   const role = await prepareRole(databaseUrl);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: connectionTimeoutMs,
     // Idle connections keep their prepared statements.
     idleTimeoutMillis: 10 * 60_000,
-    max: 14,
+    max: maxConnections,
     keepAlive: true,
     types,
     options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1`,

@@ -9,7 +9,7 @@ import type { Services, UserContext } from '../context';
 import { ApiError, createNotFoundError } from '../errors';
 import { createUserScope } from '../scopes';
 import { parseInput } from '../validation';
-import { type Download, readUpload, sendDownload } from './fileTransfer';
+import { type Download, receiveUpload, sendDownload } from './fileTransfer';
 import { getRequestLanguage } from './language';
 import type { PublicRoute, Routes, ScopedRoute, TransactionalRoute } from './routeTypes';
 
@@ -85,10 +85,8 @@ async function runRoute(
   if (typeof route === 'function')
     return scope.transact((context) => route(context, authorizeRequest(context)));
   const input = await scope.transact((context) => Promise.resolve(authorizeRequest(context)));
-  return route.withScope(
-    scope,
-    endpoint.body === 'file' ? { ...input, body: await readUpload(request) } : input,
-  );
+  if (endpoint.body !== 'file') return route.withScope(scope, input);
+  return receiveUpload(request, (body) => route.withScope(scope, { ...input, body }));
 }
 
 export function registerContractRoutes(

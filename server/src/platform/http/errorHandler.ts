@@ -1,10 +1,11 @@
 import { getErrorStatus } from '@parvis/core/messages/errors';
 import { limits } from '@parvis/core/rules/limits';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isTransientDatabaseError } from '../database/transientErrors';
 import { ApiError, RateLimitError } from '../errors';
 import { getRequestLanguage } from './language';
 
-/** Logs an unexpected `error` and hides it behind `internal_error`. */
+/** Logs an unexpected `error` and hides its details from the caller. */
 export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
   if (error instanceof ApiError) return error;
   const { code, statusCode = 500 } = error as Partial<FastifyError>;
@@ -12,7 +13,7 @@ export function toApiError(error: unknown, logger: FastifyBaseLogger): ApiError 
     return new ApiError('body_too_large', { kilobytes: limits.jsonBodyKilobytes });
   if (statusCode < 500) return new ApiError('malformed_request');
   logger.error({ err: error }, 'request failed');
-  return new ApiError('internal_error');
+  return new ApiError(isTransientDatabaseError(error as Error) ? 'unavailable' : 'internal_error');
 }
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {

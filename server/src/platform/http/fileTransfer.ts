@@ -13,10 +13,14 @@ export type Download = {
   cacheable?: boolean;
 };
 
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+const maxFileBytes = limits.fileMegabytes * bytesPerMegabyte;
+const maxBufferedBytes = 300 * bytesPerMegabyte;
+let bufferedBytes = 0;
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
   try {
     const part = await request.file({
-      limits: { fileSize: limits.fileMegabytes * bytesPerMegabyte, files: 1, fields: 10 },
+      limits: { fileSize: maxFileBytes, files: 1, fields: 10 },
     });
     if (part?.fieldname === 'file') return await part.toBuffer();
   } catch (error) {
@@ -25,6 +29,21 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
     }
   }
   throw new ApiError('file_required');
+}
+
+/** Uploads are held in memory while `handleBytes` runs, so their total size is bounded. */
+export async function receiveUpload<Result>(
+  request: FastifyRequest,
+  handleBytes: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const expectedBytes = Math.min(Number(request.headers['content-length'] ?? Infinity), maxFileBytes);
+  if (bufferedBytes + expectedBytes > maxBufferedBytes) throw new ApiError('unavailable');
+  bufferedBytes += expectedBytes;
+  try {
+    return await handleBytes(await readUpload(request));
+  } finally {
+    bufferedBytes -= expectedBytes;
+  }
 }
 
 export function sendDownload(

@@ -10,7 +10,8 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { ApiError, createNotFoundError, RateLimitError } from '../errors';
 import type { Settings } from '../settings';
 import { sendError } from './errorHandler';
-import { createLoggerOptions } from './logging';
+import { probePaths } from './health';
+import { createLoggerOptions, RequestLogController } from './logging';
 import { createTransportCheck } from './transport';
 
 async function registerSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
@@ -45,7 +46,7 @@ async function registerSecurity(app: FastifyInstance, settings: Settings): Promi
 
   const isTransportAllowed = createTransportCheck(settings);
   app.addHook('onRequest', (request, _reply, done) => {
-    const isAllowed = request.url === '/health' || isTransportAllowed(request.raw);
+    const isAllowed = probePaths.includes(request.url) || isTransportAllowed(request.raw);
     done(isAllowed ? undefined : new ApiError('https_required'));
   });
 }
@@ -77,6 +78,7 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     bodyLimit: limits.jsonBodyKilobytes * 1024,
     requestTimeout: 5 * 60_000,
     logger: createLoggerOptions(settings.logLevel),
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     frameworkErrors: sendError,
   });
@@ -89,6 +91,5 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
   await registerSecurity(app, settings);
   await app.register(multipart);
   await registerOpenApi(app);
-  app.get('/health', () => ({ status: 'ok' }));
   return app;
 }

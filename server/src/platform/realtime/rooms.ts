@@ -1,5 +1,6 @@
 import type { Topic } from '@parvis/core/api/socket';
 import type { Context } from '../context';
+import type { NotificationDelivery, SocketServer } from './socketServer';
 
 /** Starts with the company's id, because client-chosen ids are unique only within a company. */
 export function getRoomName(context: Pick<Context, 'company'>, kind: string, id = ''): string {
@@ -19,6 +20,20 @@ export function publishChange(
   // Socket.IO treats an empty list of rooms as every socket.
   if (rooms.length === 0) return;
   context.afterCommit(() => context.services.sockets.to(rooms).emit('data:changed', topics));
+}
+
+export function emitNotificationsLocally(sockets: SocketServer, deliveries: NotificationDelivery[]): void {
+  for (const { room, notification } of deliveries)
+    sockets.local.to(room).emit('notification:new', notification);
+}
+
+/** Relays the whole list to the other nodes as one message, where emitting each would cost a query. */
+export function publishNotifications(context: Context, deliveries: NotificationDelivery[]): void {
+  const { sockets } = context.services;
+  context.afterCommit(() => {
+    emitNotificationsLocally(sockets, deliveries);
+    sockets.serverSideEmit('cluster:notifications', deliveries);
+  });
 }
 
 export function closeSockets(context: Context, kind: 'user' | 'session', id: string): void {

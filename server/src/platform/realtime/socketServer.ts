@@ -1,3 +1,4 @@
+import type { Notification } from '@parvis/core/api/notifications';
 import type { ClientEvents, ServerEvents } from '@parvis/core/api/socket';
 import { type Language, resolveLanguage } from '@parvis/core/rules/language';
 import { limits } from '@parvis/core/rules/limits';
@@ -10,8 +11,13 @@ import { createUserScope } from '../scopes';
 import type { Settings } from '../settings';
 import { getRoomName } from './rooms';
 
-type SocketData = { scope: UserScope; language: Language };
-type NodeEvents = Record<string, never>;
+export type NotificationDelivery = { room: string; notification: Notification };
+
+type SocketData = { scope: UserScope; language: Language; companyId: string; sessionId: string };
+type NodeEvents = {
+  'cluster:notifications': (deliveries: NotificationDelivery[]) => void;
+  'cluster:resync': () => void;
+};
 
 export type SocketServer = Server<ClientEvents, ServerEvents, NodeEvents, SocketData>;
 export type UserSocket = Socket<ClientEvents, ServerEvents, NodeEvents, SocketData>;
@@ -33,7 +39,7 @@ async function authenticateSocket(services: Services, socket: UserSocket): Promi
   const language = resolveLanguage(handshake.language);
   const scope = createUserScope(services, handshake.token, language);
   const context = await scope.transact((userContext) => Promise.resolve(userContext));
-  socket.data = { scope, language };
+  socket.data = { scope, language, companyId: context.company.id, sessionId: context.sessionId };
   await socket.join([
     getRoomName(context, 'company'),
     getRoomName(context, 'user', context.actor.id),
