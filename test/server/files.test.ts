@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawInvoicePdf, drawReceiptPhoto } from '../../dev/server/demo/receipts';
+import { createSilentWav } from '../support/audio';
 import { lineFields, uploadPhoto } from '../support/expenses';
 import { startSuiteServer } from '../support/suiteServer';
 
@@ -15,7 +17,11 @@ function downloadFile(id: string, query = {}) {
   return employee.call('GET /files/:id', { params: { id }, query });
 }
 
-const sizes = ['thumbnail', 'preview', 'original'];
+function readFixture(name: string) {
+  return readFile(new URL(`../fixtures/audio/${name}`, import.meta.url));
+}
+
+const sizes = ['thumbnail', 'medium', 'preview', 'original'];
 
 test.each(sizes)('the %s of a JPEG with orientation 6 is upright', async (size) => {
   const id = await employee.uploadFile(
@@ -56,9 +62,28 @@ test.each([
   ['a damaged PDF', () => Buffer.from('%PDF-1.7\nnot a document'), 'file_unreadable'],
   ['21 pages', () => drawInvoicePdf(lineFields, 21), 'pdf_too_long'],
   ['51 megapixels', () => createImage(10_200, 5000).jpeg().toBuffer(), 'image_too_large'],
+  [
+    'a 28-byte recording',
+    () => Buffer.from('\0\0\0\x1cftypM4A \0\0\0\0M4A mp42isom', 'latin1'),
+    'audio_empty',
+  ],
+  ['a WAV header without its samples', () => createSilentWav(5).subarray(0, 44), 'audio_empty'],
+  ['a recording of 61 s', () => createSilentWav(61), 'audio_too_long'],
+  ['a video', () => readFixture('video.mp4'), 'file_type_unsupported'],
   ['more than 15 MB', () => Buffer.alloc(15 * 1024 * 1024 + 1), 'file_too_large'],
 ])('%s is rejected', async (_name, createBytes, code) => {
   await expect(employee.uploadFile(await createBytes())).rejects.toMatchObject({ code });
+});
+
+test.each(['brand-m4a.m4a', 'brand-mp42.m4a'])('%s is stored as audio', async (name) => {
+  expect(await employee.call('POST /files', { body: await readFixture(name) })).toMatchObject({
+    contentType: 'audio/mp4',
+  });
+});
+
+test('a recording has no thumbnail', async () => {
+  const id = await employee.uploadFile(createSilentWav(60));
+  await expect(downloadFile(id, { size: 'thumbnail' })).rejects.toMatchObject({ status: 404 });
 });
 
 test('a PDF cannot be a profile photo', async () => {

@@ -30,6 +30,18 @@ export const fileErrors = {
     en: 'A photo can be {{megapixels}} megapixels at most',
     fr: 'Une photo ne peut pas dépasser {{megapixels}} mégapixels',
   },
+  audio_empty: {
+    en: 'This recording is empty or too short. Record it again',
+    fr: 'Cet enregistrement est vide ou trop court. Recommencez',
+  },
+  audio_too_long: {
+    en: 'A voice note can be {{seconds}} s at most',
+    fr: 'Un message vocal ne peut pas dépasser {{seconds}} s',
+  },
+  audio_codec_unsupported: {
+    en: 'Use an AAC (M4A) or WAV recording',
+    fr: 'Utilisez un enregistrement AAC (M4A) ou WAV',
+  },
   pdf_too_long: {
     en: 'A PDF can have {{pageCount}} pages at most',
     fr: 'Un PDF ne peut pas dépasser {{pageCount}} pages',

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
-export type FileKind = 'image' | 'pdf';
+export type FileKind = 'image' | 'pdf' | 'audio';
 export type RenditionSize = 'thumbnail' | 'medium' | 'preview';
 
 export type FileTables = {
@@ -11,6 +11,7 @@ export type FileTables = {
     kind: FileKind;
     contentType: string;
     pageCount: number;
+    durationSec: number | null;
     bytes: Buffer;
     createdAt: Instant;
   };

@@ -3,9 +3,16 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { ApiError } from '../../platform/errors';
 import type { FileKind } from '../../schema/files';
+import { type AudioFormat, audioFormatByDetectedType, readAudioDuration } from './audio';
 import { createRendition, rejectUnreadableFile, runPdfTask } from './renditions';
 
-export type InspectedFile = { kind: FileKind; contentType: string; pageCount: number; thumbnail?: Buffer };
+export type InspectedFile = {
+  kind: FileKind;
+  contentType: string;
+  pageCount: number;
+  durationSec?: number;
+  thumbnail?: Buffer;
+};
 
 const imageContentTypes = ['image/jpeg', 'image/png', 'image/webp'];
 
@@ -26,10 +33,18 @@ async function inspectPdf(bytes: Buffer, contentType: string): Promise<Inspected
   return { kind: 'pdf', contentType, pageCount };
 }
 
+async function inspectAudio(bytes: Buffer, format: AudioFormat): Promise<InspectedFile> {
+  const durationSec = await readAudioDuration(bytes, format);
+  return { kind: 'audio', contentType: format.contentType, pageCount: 0, durationSec };
+}
+
 /** Takes the type from `bytes`, never from the name or the declared type, and applies the limits. */
 export async function inspectFile(bytes: Buffer): Promise<InspectedFile> {
   const contentType = (await fileTypeFromBuffer(bytes).catch(rejectUnreadableFile))?.mime ?? '';
   if (imageContentTypes.includes(contentType)) return inspectImage(bytes, contentType);
   if (contentType === 'application/pdf') return inspectPdf(bytes, contentType);
+  const audioFormat = audioFormatByDetectedType[contentType];
+  if (audioFormat) return inspectAudio(bytes, audioFormat);
+  if (contentType.startsWith('audio/')) throw new ApiError('audio_codec_unsupported');
   throw new ApiError(contentType.startsWith('image/hei') ? 'file_is_heic' : 'file_type_unsupported');
 }

@@ -6,12 +6,12 @@ import { ApiError, createNotFoundError } from '../../platform/errors';
 import type { FileKind } from '../../schema/files';
 import { inspectFile } from './inspection';
 
-type OwnFile = StoredFile & { kind: FileKind };
+type OwnFile = StoredFile & { kind: FileKind; durationSec: number | null };
 
 export async function getOwnFile(context: UserContext, id: string): Promise<OwnFile> {
   const file = await context.db
     .selectFrom('files')
-    .select(['id', 'kind', 'contentType', 'pageCount'])
+    .select(['id', 'kind', 'contentType', 'pageCount', 'durationSec'])
     .where('id', '=', id)
     .where('userId', '=', context.actor.id)
     .executeTakeFirstOrThrow(createNotFoundError);

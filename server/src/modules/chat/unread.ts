@@ -1,0 +1,54 @@
+import { millisecondsPerHour } from '@parvis/core/rules/dates';
+import type { UserContext } from '../../platform/context';
+import { getRoomName } from '../../platform/realtime/rooms';
+import { notifyUsers } from '../notifications/delivery';
+import { isUnreadRow, markNotificationRead } from '../notifications/inbox';
+import { getReadableGroup, type GroupRow } from './groupAccess';
+
+function listUnreadNotifications(
+  { db }: UserContext,
+  groupId: string,
+  userId: string,
+): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('notifications')
+    .select('id')
+    .where((eb) => eb.and({ targetId: groupId, userId }))
+    .where(isUnreadRow)
+    .execute();
+}
+
+/** Notifies only of a message that starts a direct conversation, or resumes it after an hour. */
+export async function notifyPeer(context: UserContext, group: GroupRow): Promise<void> {
+  if (!group.peerId) return;
+  const idleMs = context.now.getTime() - Date.parse(group.lastActivityAt);
+  if (group.lastSequence > 0 && idleMs < millisecondsPerHour) return;
+  if ((await listUnreadNotifications(context, group.id, group.peerId)).length > 0) return;
+  await notifyUsers(context, [group.peerId], {
+    kind: 'message_received',
+    params: { name: context.actor.name },
+    targetType: 'group',
+    targetId: group.id,
+  });
+}
+
+export async function markGroupRead(
+  context: UserContext,
+  groupId: string,
+  requestedSequence: number,
+): Promise<void> {
+  const { db, actor, services } = context;
+  const group = await getReadableGroup(context, groupId);
+  const sequence = Math.min(requestedSequence, group.lastSequence);
+  await db
+    .updateTable('groupMembers')
+    .set({ readSequence: sequence })
+    .where((eb) => eb.and({ groupId, userId: actor.id }))
+    .where('readSequence', '<', sequence)
+    .execute();
+  for (const { id } of await listUnreadNotifications(context, groupId, actor.id))
+    await markNotificationRead(context, id);
+  context.afterCommit(() =>
+    services.sockets.to(getRoomName(context, 'user', actor.id)).emit('group:read', { groupId, sequence }),
+  );
+}
