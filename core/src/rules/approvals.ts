@@ -10,8 +10,13 @@ export const approvalStatuses = [
   'approved',
   'rejected',
   'reimbursed',
+  'paid',
+  'withdrawn',
 ] as const;
 export type ApprovalStatus = (typeof approvalStatuses)[number];
+
+/** Submitted, and neither paid, rejected nor withdrawn yet. */
+export const openStatuses = ['submitted', 'manager_approved', 'approved'] as const;
 
 export const approvalStepKinds = [
   'submitted',
@@ -38,9 +43,10 @@ export type PendingParty = (typeof pendingParties)[number];
 export const queueNames = ['to_review', 'to_pay', 'with_managers', 'history'] as const;
 export type QueueName = (typeof queueNames)[number];
 
-export type ApprovalSubjectType = 'expense_report';
+export type ApprovalSubjectType = 'expense_report' | 'advance_request';
 
 export type ApprovalState = {
+  subjectType: ApprovalSubjectType;
   status: ApprovalStatus;
   userId: string;
   /** The owner's current manager, or `null` when they have none or the manager is deactivated. */
@@ -50,6 +56,11 @@ export type ApprovalState = {
 };
 
 type Viewer = { id: string; role: Role };
+
+/** Without drafts, a request is submitted when it is created, and a rejection or a withdrawal is final. */
+export function hasDrafts(subjectType: ApprovalSubjectType): boolean {
+  return subjectType === 'expense_report';
+}
 
 export function isEditableStatus(status: ApprovalStatus): boolean {
   return status === 'draft' || status === 'rejected';
@@ -77,7 +88,8 @@ function canDecide(state: ApprovalState, viewer: Viewer): boolean {
 export function listApprovalActions(state: ApprovalState, viewer: Viewer): ApprovalAction[] {
   const isOwner = viewer.id === state.userId;
   const actions: ApprovalAction[] = [];
-  if (isOwner && isEditableStatus(state.status)) actions.push('edit', 'delete', 'submit');
+  if (isOwner && hasDrafts(state.subjectType) && isEditableStatus(state.status))
+    actions.push('edit', 'delete', 'submit');
   if (isOwner && state.status === 'submitted') actions.push('withdraw');
   if (canDecide(state, viewer)) actions.push('approve', 'reject');
   if (viewer.role === 'hr' && state.status === 'approved') actions.push('pay');

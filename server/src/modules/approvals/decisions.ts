@@ -4,12 +4,17 @@ import type { UserContext } from '../../platform/context';
 import { assertValid } from '../../platform/errors';
 import { recordAuditEntries } from '../audit/entries';
 import type { ApprovalRow } from './records';
-import { applyTransition, type ApprovalSubject, lockForAction } from './transitions';
+import { applyTransition, type ApprovalSubject, lockForAction, lockForPayment } from './transitions';
 
-function auditDecision(context: UserContext, row: ApprovalRow, action: AuditAction): Promise<void> {
-  return recordAuditEntries(context, [
-    { action, userId: row.userId, details: { targetType: row.subjectType, targetId: row.id } },
-  ]);
+function auditDecision(context: UserContext, rows: ApprovalRow[], action: AuditAction): Promise<void> {
+  return recordAuditEntries(
+    context,
+    rows.map(({ id, userId, subjectType }) => ({
+      action,
+      userId,
+      details: { targetType: subjectType, targetId: id },
+    })),
+  );
 }
 
 export async function approveRequest(
@@ -20,15 +25,16 @@ export async function approveRequest(
 ): Promise<void> {
   const row = await lockForAction(context, subject, id, 'approve', version);
   const { status, stepKinds } = getApproveTransition(row, context.actor.id);
+  if (status === 'approved') await subject.assertApprovable?.(context, row);
   const reviewerId = row.reviewerId ?? row.activeManagerId;
   await applyTransition(
     context,
     subject,
-    row,
+    [row],
     { status, reviewerId, decidedBy: context.actor.id },
     stepKinds,
   );
-  await auditDecision(context, row, 'request_approved');
+  await auditDecision(context, [row], 'request_approved');
 }
 
 export async function rejectRequest(
@@ -46,16 +52,22 @@ export async function rejectRequest(
     decidedBy: context.actor.id,
     rejectReason: reason,
   } as const;
-  await applyTransition(context, subject, row, changes, ['rejected']);
-  await auditDecision(context, row, 'request_rejected');
+  await applyTransition(context, subject, [row], changes, ['rejected']);
+  await auditDecision(context, [row], 'request_rejected');
 }
 
-export async function markRequestPaid(
+/** Marks all of `ids` paid, or throws and changes none. */
+export async function markRequestsPaid(
   context: UserContext,
   subject: ApprovalSubject,
-  id: string,
+  ids: string[],
 ): Promise<void> {
-  const row = await lockForAction(context, subject, id, 'pay');
-  await applyTransition(context, subject, row, { status: subject.paidStatus }, ['paid']);
-  await auditDecision(context, row, 'request_paid');
+  const rows = await lockForPayment(context, subject, ids);
+  await applyTransition(context, subject, rows, { status: subject.paidStatus }, ['paid']);
+  await subject.afterPayment?.(context, ids);
+  await auditDecision(context, rows, 'request_paid');
+}
+
+export function markRequestPaid(context: UserContext, subject: ApprovalSubject, id: string): Promise<void> {
+  return markRequestsPaid(context, subject, [id]);
 }

@@ -45,7 +45,7 @@ export function selectApprovals({ db }: Context, subjectType: ApprovalSubjectTyp
 
 function canViewApproval(actor: Actor, row: ApprovalRow): boolean {
   if (row.userId === actor.id) return true;
-  if (row.status === 'draft') return false;
+  if (row.status === 'draft' || row.status === 'withdrawn') return false;
   const isCurrentReviewer = isInReview(row.status) && row.activeManagerId === actor.id;
   return actor.role === 'hr' || isCurrentReviewer || row.reviewerId === actor.id;
 }

@@ -1,9 +1,9 @@
-import type { ApprovalFlag } from '@parvis/core/rules/approvals';
+import { type ApprovalFlag, hasDrafts } from '@parvis/core/rules/approvals';
 import { sql } from 'kysely';
 import type { UserContext } from '../../platform/context';
 import { publishChange } from '../../platform/realtime/rooms';
-import type { ApprovalRow } from './records';
-import { applyTransition, type ApprovalSubject, lockForAction } from './transitions';
+import { type ApprovalRow, getApprovalRow } from './records';
+import { applyTransition, type ApprovalChanges, type ApprovalSubject, lockForAction } from './transitions';
 
 export async function createApprovalDraft(
   { db, actor, now }: UserContext,
@@ -73,7 +73,17 @@ export async function submitApproval(
     decidedBy: null,
     rejectReason: null,
   } as const;
-  await applyTransition(context, subject, row, changes, ['submitted']);
+  await applyTransition(context, subject, [row], changes, ['submitted']);
+}
+
+/** For a subject without drafts: the draft row exists only inside this transaction. */
+export async function createSubmittedApproval(
+  context: UserContext,
+  subject: ApprovalSubject,
+  id: string,
+): Promise<void> {
+  await createApprovalDraft(context, subject, id);
+  await submitApproval(context, subject, await getApprovalRow(context, subject.type, id));
 }
 
 export async function withdrawApproval(
@@ -82,5 +92,8 @@ export async function withdrawApproval(
   id: string,
 ): Promise<void> {
   const row = await lockForAction(context, subject, id, 'withdraw');
-  await applyTransition(context, subject, row, { status: 'draft', submittedAt: null }, ['withdrawn']);
+  const changes: ApprovalChanges = hasDrafts(subject.type)
+    ? { status: 'draft', submittedAt: null }
+    : { status: 'withdrawn' };
+  await applyTransition(context, subject, [row], changes, ['withdrawn']);
 }

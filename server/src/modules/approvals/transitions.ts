@@ -9,8 +9,10 @@ import {
   isInReview,
   listApprovalActions,
 } from '@parvis/core/rules/approvals';
+import { sql } from 'kysely';
 import type { Actor, UserContext } from '../../platform/context';
-import { ApiError } from '../../platform/errors';
+import { isAnyOf } from '../../platform/database/expressions';
+import { ApiError, createNotFoundError } from '../../platform/errors';
 import { publishChange } from '../../platform/realtime/rooms';
 import { createNotifications, dismissNotifications } from '../notifications/delivery';
 import { listHrUserIds } from '../people/directory';
@@ -22,14 +24,19 @@ export type ApprovalSubject = {
   paidStatus: ApprovalStatus;
   reviewNotification: NotificationKind;
   ownerNotificationByStatus: Partial<Record<ApprovalStatus, NotificationKind>>;
+  /** Runs under the request's lock before its final approval, and throws to refuse it. */
+  assertApprovable?: (context: UserContext, row: ApprovalRow) => Promise<void>;
+  /** Runs in the transaction that marks the requests paid. */
+  afterPayment?: (context: UserContext, ids: string[]) => Promise<void>;
 };
 
-type ApprovalChanges = Pick<ApprovalRow, 'status'> &
+export type ApprovalChanges = Pick<ApprovalRow, 'status'> &
   Partial<Pick<ApprovalRow, 'flags' | 'reviewerId' | 'decidedBy' | 'rejectReason' | 'submittedAt'>>;
 
-function getActionErrorCode(actor: Actor, row: ApprovalRow, action: ApprovalAction): ErrorCode {
+type SingleAction = Exclude<ApprovalAction, 'pay'>;
+
+function getActionErrorCode(actor: Actor, row: ApprovalRow, action: SingleAction): ErrorCode {
   const isOwner = actor.id === row.userId;
-  if (action === 'pay') return 'request_not_payable';
   if (action === 'approve' || action === 'reject') {
     if (isOwner) return 'own_request';
     return isInReview(row.status) ? 'forbidden' : 'request_not_in_review';
@@ -43,7 +50,7 @@ export async function lockForAction(
   context: UserContext,
   subject: ApprovalSubject,
   id: string,
-  action: ApprovalAction,
+  action: SingleAction,
   expectedVersion?: number,
 ): Promise<ApprovalRow> {
   const { actor } = context;
@@ -58,6 +65,28 @@ export async function lockForAction(
   return row;
 }
 
+/** Locks the requests, and throws with the ids of those that the actor cannot pay. */
+export async function lockForPayment(
+  context: UserContext,
+  subject: ApprovalSubject,
+  ids: string[],
+): Promise<ApprovalRow[]> {
+  const { actor } = context;
+  // A fixed lock order prevents a deadlock between overlapping batches.
+  const rows = await selectApprovals(context, subject.type)
+    .where(isAnyOf('approvals.id', ids))
+    .orderBy('approvals.id')
+    .forNoKeyUpdate('approvals')
+    .execute();
+  if (rows.length < new Set(ids).size) throw createNotFoundError();
+  for (const row of rows) assertApprovalVisible(actor, row);
+  const unpayableIds = rows
+    .filter((row) => !listApprovalActions(row, actor).includes('pay'))
+    .map(({ id }) => id);
+  if (unpayableIds.length > 0) throw new ApiError('request_not_payable', {}, { ids: unpayableIds });
+  return rows;
+}
+
 export function listPendingReviewerIds(row: ApprovalRow, hrUserIds: string[]): string[] {
   const pendingParty = getPendingParty(row);
   if (pendingParty === 'hr') return hrUserIds.filter((id) => id !== row.userId);
@@ -67,52 +96,62 @@ export function listPendingReviewerIds(row: ApprovalRow, hrUserIds: string[]): s
 async function announceTransition(
   context: UserContext,
   subject: ApprovalSubject,
-  row: ApprovalRow,
+  rows: ApprovalRow[],
 ): Promise<void> {
   const hrUserIds = await listHrUserIds(context);
-  const recipients = listPendingReviewerIds(row, hrUserIds).map((userId) => ({
-    userId,
-    kind: subject.reviewNotification,
-  }));
-  const ownerKind = subject.ownerNotificationByStatus[row.status];
-  if (ownerKind) recipients.push({ userId: row.userId, kind: ownerKind });
+  const notifications = rows.flatMap((row) => {
+    const recipients = listPendingReviewerIds(row, hrUserIds).map((userId) => ({
+      userId,
+      kind: subject.reviewNotification,
+    }));
+    const ownerKind = subject.ownerNotificationByStatus[row.status];
+    if (ownerKind) recipients.push({ userId: row.userId, kind: ownerKind });
+    const params = { ownerName: row.ownerName, actorName: context.actor.name };
+    return recipients.map((recipient) => ({
+      ...recipient,
+      params,
+      targetType: subject.type,
+      targetId: row.id,
+    }));
+  });
+  await createNotifications(context, notifications);
 
-  const params = { ownerName: row.ownerName, actorName: context.actor.name };
-  await createNotifications(
-    context,
-    recipients.map((recipient) => ({ ...recipient, params, targetType: subject.type, targetId: row.id })),
-  );
-  const audience = [row.userId, row.activeManagerId, row.reviewerId, ...hrUserIds].filter(
-    (id) => id !== null,
-  );
-  publishChange(context, audience, ['approvals']);
+  const partyIds = rows
+    .flatMap((row) => [row.userId, row.activeManagerId, row.reviewerId])
+    .filter((id) => id !== null);
+  publishChange(context, [...partyIds, ...hrUserIds], ['approvals']);
 }
 
-/** Writes the new state and its history steps, then tells the people concerned. */
+/**
+ * Writes the new state and its history steps for each of the locked `rows`, then tells the people
+ * concerned. Paying any number of rows takes the same number of statements.
+ */
 export async function applyTransition(
   context: UserContext,
   subject: ApprovalSubject,
-  row: ApprovalRow,
+  rows: ApprovalRow[],
   changes: ApprovalChanges,
   stepKinds: ApprovalStepKind[],
 ): Promise<void> {
   const { db, actor, now } = context;
+  const ids = rows.map(({ id }) => id);
   await db
     .updateTable('approvals')
-    .set({ ...changes, version: row.version + 1, updatedAt: now })
-    .where('id', '=', row.id)
+    .set((eb) => ({ ...changes, version: eb('version', '+', 1), updatedAt: now }))
+    .where(isAnyOf('id', ids))
     .execute();
-  const step = {
-    approvalId: row.id,
-    actorId: actor.id,
-    reason: changes.rejectReason ?? null,
-    createdAt: now,
-  };
-  await db
-    .insertInto('approvalSteps')
-    .values(stepKinds.map((kind) => ({ ...step, kind })))
-    .execute();
+  for (const kind of stepKinds) {
+    await sql`
+      insert into approval_steps (approval_id, kind, actor_id, reason, created_at)
+      select id, ${kind}, ${actor.id}, ${changes.rejectReason ?? null}, ${now} from unnest(${ids}::uuid[]) as id
+    `.execute(db);
+  }
 
-  if (isInReview(row.status)) await dismissNotifications(context, row.id, [subject.reviewNotification]);
-  await announceTransition(context, subject, { ...row, ...changes });
+  for (const row of rows.filter(({ status }) => isInReview(status)))
+    await dismissNotifications(context, row.id, [subject.reviewNotification]);
+  await announceTransition(
+    context,
+    subject,
+    rows.map((row) => ({ ...row, ...changes })),
+  );
 }
