@@ -76,3 +76,46 @@ test('the directory search treats wildcards as text', async () => {
   const { employee } = await server.createTeam();
   expect((await employee.call('GET /users', { query: { q: '%' } })).items).toEqual([]);
 });
+
+test('a manager with direct reports cannot become an employee', async () => {
+  const { hr, manager } = await server.createTeam();
+  await expect(updateUser(hr, manager, { role: 'employee' })).rejects.toMatchObject({
+    code: 'manager_has_reports',
+  });
+});
+
+test('a person cannot be their own manager', async () => {
+  const { hr, employee } = await server.createTeam();
+  await expect(updateUser(hr, employee, { managerId: employee.id })).rejects.toMatchObject({
+    code: 'manager_cycle',
+  });
+});
+
+test('an unknown manager is a 404', async () => {
+  const { hr, employee } = await server.createTeam();
+  await expect(updateUser(hr, employee, { managerId: crypto.randomUUID() })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test('two people cannot share an employee number', async () => {
+  const { hr, employee, colleague } = await server.createTeam();
+  await updateUser(hr, employee, { employeeNumber: 'A12' });
+  await expect(updateUser(hr, colleague, { employeeNumber: 'A12' })).rejects.toMatchObject({
+    code: 'employee_number_taken',
+  });
+});
+
+test('HR finds a person by employee number', async () => {
+  const { hr, employee } = await server.createTeam();
+  await updateUser(hr, employee, { employeeNumber: 'X12' });
+  expect((await hr.call('GET /staff', { query: { q: 'X12' } })).items).toMatchObject([{ id: employee.id }]);
+});
+
+test('the filter for people who left lists only them', async () => {
+  const { hr, employee } = await server.createTeam();
+  await hr.call('POST /users/:id/deactivate', { params: { id: employee.id } });
+  expect((await hr.call('GET /staff', { query: { filter: 'left' } })).items).toMatchObject([
+    { id: employee.id },
+  ]);
+});

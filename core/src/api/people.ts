@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { languages } from '../rules/language';
 import { limits } from '../rules/limits';
-import { roles, validatePhone } from '../rules/people';
+import { maxEmployeeNumberLength, roles, staffFilters, validatePhone } from '../rules/people';
 import type { Endpoints } from './endpoint';
 import { imageQuerySchema } from './files';
 import {
   applyRule,
   centsSchema,
   createPageSchema,
+  createRequiredTextSchema,
   createTextSchema,
   emailSchema,
   idSchema,
@@ -35,7 +36,20 @@ const privateFieldsSchema = z.object({
   phone: z.string().nullable(),
   monthlyNetSalaryCents: z.int().nullable(),
   active: z.boolean(),
+  employeeNumber: z.string().nullable(),
+  invitedAt: z.iso.datetime().nullable(),
+  joined: z.boolean().describe('Whether the person has ever signed in'),
 });
+
+const staffMemberSchema = userSchema.extend(privateFieldsSchema.shape);
+export type StaffMember = z.output<typeof staffMemberSchema>;
+
+const staffQuerySchema = pageQuerySchema.extend({
+  q: searchSchema,
+  filter: z.enum(staffFilters).default('active'),
+  managerId: idSchema.optional(),
+});
+export type StaffQuery = z.output<typeof staffQuerySchema>;
 
 const userDetailSchema = userSchema
   .extend(privateFieldsSchema.partial().shape)
@@ -65,6 +79,7 @@ const userChangesSchema = z
     role: z.enum(roles),
     department: createTextSchema(limits.nameLength),
     managerId: idSchema.nullable(),
+    employeeNumber: createRequiredTextSchema(maxEmployeeNumberLength).nullable(),
     phone: z.string().trim().superRefine(applyRule(validatePhone)).nullable(),
     monthlyNetSalaryCents: centsSchema.nullable(),
   })
@@ -109,5 +124,27 @@ export const peopleEndpoints = {
     access: 'member',
     query: imageQuerySchema,
     response: 'file',
+  },
+  'POST /users/:id/invite': { summary: 'Invite a person by e-mail', access: 'hr' },
+  'GET /staff': {
+    summary: 'List people with their private fields',
+    access: 'hr',
+    query: staffQuerySchema,
+    response: createPageSchema(staffMemberSchema),
+  },
+  'GET /staff/:id': {
+    summary: 'Get a person with their private fields',
+    access: 'hr',
+    response: staffMemberSchema,
+  },
+  'GET /invitations/uninvited': {
+    summary: 'Count, up to 100, the people who have neither been invited nor signed in',
+    access: 'hr',
+    response: z.object({ count: z.int() }),
+  },
+  'POST /invitations': {
+    summary: 'Invite everyone who has neither been invited nor signed in',
+    access: 'hr',
+    response: z.object({ count: z.int() }),
   },
 } as const satisfies Endpoints;

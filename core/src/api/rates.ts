@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { validateRate } from '../rules/money';
 import type { Endpoints } from './endpoint';
-import { applyRule, currencySchema, plainDateSchema } from './schemas';
+import { applyRule, createPageSchema, currencySchema, pageQuerySchema, plainDateSchema } from './schemas';
 
 export const rateValueSchema = z
   .union([z.string(), z.number().transform(String)])
@@ -14,6 +14,17 @@ export type Rate = z.output<typeof newRateSchema>;
 export const crossRateSchema = z.object({ fromPerEuro: z.string(), toPerEuro: z.string() });
 
 export const rateEndpoints = {
+  'GET /rates': {
+    summary: 'List the latest rate of each currency, or one currency’s rates, newest first',
+    access: 'hr',
+    query: pageQuerySchema.extend({ currency: currencySchema.optional() }),
+    response: createPageSchema(z.object({ date: z.iso.date(), currency: z.string(), rate: z.string() })),
+  },
+  'DELETE /rates/:currency/:date': {
+    summary: 'Delete a reference rate',
+    access: 'hr',
+    params: newRateSchema.omit({ rate: true }),
+  },
   'PUT /rates': {
     summary: 'Add reference rates, replacing any of the same currency and date',
     access: 'hr',

@@ -1,14 +1,24 @@
 import { z } from 'zod';
 import { isTimeZone } from '../rules/dates';
+import { validateMileageRate, validatePositiveLimit } from '../rules/settings';
 import type { Endpoints } from './endpoint';
 import { applyRule, centsSchema, idSchema, nameSchema } from './schemas';
 
+const positiveLimitSchema = centsSchema.superRefine(applyRule(validatePositiveLimit));
+
+const mileageRateSchema = z
+  .string()
+  .superRefine(applyRule(validateMileageRate))
+  .nullable()
+  .describe('Units of the company’s currency per kilometre, with up to 3 decimals');
+
 const companyLimitsSchema = z.object({
-  maxLineCents: centsSchema.min(1),
+  maxLineCents: positiveLimitSchema,
   receiptThresholdCents: centsSchema,
   loanCeilingCents: centsSchema,
-  minContributionCents: centsSchema.min(1),
-  maxContributionCents: centsSchema.min(1),
+  minContributionCents: positiveLimitSchema,
+  maxContributionCents: positiveLimitSchema,
+  mileageRate: mileageRateSchema,
 });
 
 export const timeZoneSchema = z
@@ -31,9 +41,14 @@ export type CompanyChanges = z.output<typeof companyChangesSchema>;
 
 export const settingsEndpoints = {
   'PATCH /company': {
-    summary: 'Change the company’s name, time zone or limits',
+    summary: 'Change the company’s name, time zone, limits or mileage rate',
     access: 'hr',
     body: companyChangesSchema,
     response: companySchema,
+  },
+  'GET /time-zones': {
+    summary: 'List the time zones that a company can choose',
+    access: 'hr',
+    response: z.object({ timeZones: z.array(z.string()) }),
   },
 } as const satisfies Endpoints;

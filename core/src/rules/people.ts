@@ -21,3 +21,14 @@ export function validatePhone(phone: string): Violation | null {
   const isValid = /^\+?[\d ().-]{6,30}$/.test(phone) && phone.replace(/\D/g, '').length >= 6;
   return isValid ? null : { code: 'phone_invalid' };
 }
+
+export const maxEmployeeNumberLength = 40;
+
+/** `not_joined` is the active people who have never signed in. */
+export const staffFilters = ['active', 'not_joined', 'left'] as const;
+export type StaffFilter = (typeof staffFilters)[number];
+
+export function validateInvitation(user: { active: boolean; joined: boolean }): Violation | null {
+  if (!user.active) return { code: 'person_inactive' };
+  return user.joined ? { code: 'person_already_joined' } : null;
+}

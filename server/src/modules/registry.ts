@@ -21,6 +21,7 @@ import { broadcastJob } from './notifications/broadcasts';
 import { notificationMailJob } from './notifications/mail';
 import { notificationRoutes } from './notifications/routes';
 import { overviewRoutes } from './overview/routes';
+import { invitationMailJob } from './people/jobs';
 import { peopleRoutes } from './people/routes';
 import { poolJobs } from './pools/jobs';
 import { poolRoutes } from './pools/routes';
@@ -62,6 +63,7 @@ export const routes: Routes<Contract> = {
 export const jobs: Job[] = [
   broadcastJob,
   notificationMailJob,
+  invitationMailJob,
   ...surveyJobs,
   ...poolJobs,
   ...cardJobs,

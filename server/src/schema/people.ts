@@ -1,6 +1,7 @@
 import type { Language } from '@parvis/core/rules/language';
 import type { Role } from '@parvis/core/rules/people';
 import type { Generated } from 'kysely';
+import type { Instant } from './columns';
 
 export type PeopleTables = {
   users: {
@@ -20,5 +21,10 @@ export type PeopleTables = {
     pushEnabled: Generated<boolean>;
     emailEnabled: Generated<boolean>;
     createdBy: string | null;
+    employeeNumber: string | null;
+    joined: Generated<boolean>;
+    invitedAt: Instant | null;
+    invitationDueAt: Instant | null;
   };
+  companies: { mileageRate: string | null };
 };

@@ -1,3 +1,6 @@
 import type { AccessCases } from './accessCase';
+import { peopleCases } from './people';
 
-export const importCases: AccessCases = {};
+export const importCases: AccessCases = {
+  ...peopleCases,
+};

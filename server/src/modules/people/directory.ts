@@ -1,4 +1,4 @@
-import type { Person, User, UserDetail } from '@parvis/core/api/people';
+import type { Person, StaffMember, User, UserDetail } from '@parvis/core/api/people';
 import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { type Nullable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
@@ -33,6 +33,11 @@ export function toUser(row: UserRow): User {
   };
 }
 
+export function toStaffMember(row: UserRow): StaffMember {
+  const { phone, monthlyNetSalaryCents, active, employeeNumber, invitedAt, joined } = row;
+  return { ...toUser(row), phone, monthlyNetSalaryCents, active, employeeNumber, invitedAt, joined };
+}
+
 export function selectUsers({ db }: Context): UserQuery {
   return db
     .selectFrom('users')
@@ -49,10 +54,8 @@ export function getUserRow(context: Context, id: string): Promise<UserRow> {
 
 export async function getUser(context: UserContext, id: string): Promise<UserDetail> {
   const row = await getUserRow(context, id);
-  const { phone, monthlyNetSalaryCents, active } = row;
-  if (context.actor.id === id || context.actor.role === 'hr')
-    return { ...toUser(row), phone, monthlyNetSalaryCents, active };
-  if (!active) throw createNotFoundError();
+  if (context.actor.id === id || context.actor.role === 'hr') return toStaffMember(row);
+  if (!row.active) throw createNotFoundError();
   return toUser(row);
 }
 

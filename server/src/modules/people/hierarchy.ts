@@ -1,52 +1,45 @@
 import { sql } from 'kysely';
-import type { Context, UserContext } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { acquireLock } from '../../platform/database/locks';
-import { ApiError } from '../../platform/errors';
-import { recordAuditEntries } from '../audit/entries';
-import { getUserRow, listHrUserIds } from './directory';
+import type { UserEdit, UserState } from './editPlan';
+
+const stateColumns = [
+  'id',
+  'name',
+  'email',
+  'role',
+  'department',
+  'managerId',
+  'employeeNumber',
+  'phone',
+  'monthlyNetSalaryCents',
+  'active',
+] as const;
 
 /** The rules on loops, unique addresses and the last HR manager span rows, so such writes run one at a time. */
 export function lockPeople(context: Context): Promise<void> {
   return acquireLock(context, 'people');
 }
 
-async function assertNoManagerCycle({ db }: Context, userId: string, managerId: string): Promise<void> {
-  const { rows: chain } = await sql<{ id: string; name: string }>`
+export function listAllUsers({ db }: Context): Promise<UserState[]> {
+  return db.selectFrom('users').select(stateColumns).execute();
+}
+
+/**
+ * Returns the users that the rules need for one edit: its subject, the chain above the new manager, the
+ * holders of the new address and number, two HR managers and one direct report.
+ */
+export function listRelatedUsers({ db }: Context, { id, changes }: UserEdit): Promise<UserState[]> {
+  const { managerId = null, email = null, employeeNumber = null } = changes;
+  const isRelated = sql<boolean>`id = any(array(
     with recursive chain as (
-      select id, name, manager_id from users where id = ${managerId}
-      union all
-      select users.id, users.name, users.manager_id
-      from chain join users on users.id = chain.manager_id where chain.id <> ${userId})
-    select id, name from chain`.execute(db);
-  const user = chain.find(({ id }) => id === userId);
-  if (!user) return;
-  const names = [user, ...chain].map(({ name }) => name).join(' → ');
-  throw new ApiError('manager_cycle', { names }, { field: 'managerId' });
-}
-
-/** Checks that `managerId` can manage `userId`, and promotes them if they are an employee. */
-export async function prepareManager(context: UserContext, userId: string, managerId: string): Promise<void> {
-  const manager = await getUserRow(context, managerId);
-  if (!manager.active) throw new ApiError('manager_inactive', {}, { field: 'managerId' });
-  await assertNoManagerCycle(context, userId, managerId);
-  if (manager.role !== 'employee') return;
-
-  await context.db.updateTable('users').set({ role: 'manager' }).where('id', '=', managerId).execute();
-  const details = { field: 'role', from: 'employee', to: 'manager' };
-  await recordAuditEntries(context, [{ action: 'role_changed', userId: managerId, details }]);
-}
-
-export async function assertNotLastHrManager(context: Context, userId: string): Promise<void> {
-  const hrUserIds = await listHrUserIds(context);
-  if (hrUserIds.every((id) => id === userId)) throw new ApiError('last_hr_manager', {}, { field: 'role' });
-}
-
-export async function assertNoDirectReports({ db }: Context, userId: string): Promise<void> {
-  const query = db
-    .selectFrom('users')
-    .select('id')
-    .where('managerId', '=', userId)
-    .where('active', 'is', true);
-  if (await query.limit(1).executeTakeFirst())
-    throw new ApiError('manager_has_reports', {}, { field: 'role' });
+      select id, manager_id from users where id = ${managerId}
+      union select users.id, users.manager_id from chain join users on users.id = chain.manager_id)
+    select id from chain
+    union all select ${id}::uuid
+    union all select id from users where email = ${email}
+    union all select id from users where employee_number = ${employeeNumber}
+    union all (select id from users where role = 'hr' and active limit 2)
+    union all (select id from users where manager_id = ${id} and active limit 1)))`;
+  return db.selectFrom('users').select(stateColumns).where(isRelated).execute();
 }

@@ -1,6 +1,8 @@
 import type { Company, CompanyChanges } from '@parvis/core/api/settings';
+import { validateContributionRange } from '@parvis/core/rules/settings';
 import type { Insertable } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
+import { assertValid } from '../../platform/errors';
 import { publishChange } from '../../platform/realtime/rooms';
 import type { Tables } from '../../schema/tables';
 import { listFieldChanges, recordAuditEntries } from '../audit/entries';
@@ -18,6 +20,10 @@ export async function updateCompany(context: UserContext, changes: CompanyChange
     .selectAll()
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  const company = { ...context.company, ...current, ...changes };
+  assertValid(validateContributionRange(company.minContributionCents, company.maxContributionCents), {
+    field: 'maxContributionCents',
+  });
   const fieldChanges = listFieldChanges(current, changes);
   if (fieldChanges.length > 0) {
     await context.db.updateTable('companies').set(changes).execute();
@@ -27,5 +33,5 @@ export async function updateCompany(context: UserContext, changes: CompanyChange
     );
     publishChange(context, 'company', ['settings']);
   }
-  return { ...context.company, ...current, ...changes };
+  return company;
 }

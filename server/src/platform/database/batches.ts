@@ -1,0 +1,16 @@
+export const batchSize = 1000;
+
+export type ProgressListener = (fraction: number) => void;
+
+/** Bounds each statement's size, and lets the event loop serve other requests between batches. */
+export async function forEachBatch<Item>(
+  items: readonly Item[],
+  handleBatch: (batch: Item[]) => Promise<unknown>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    const batch = items.slice(startIndex, startIndex + batchSize);
+    await handleBatch(batch);
+    onProgress?.((startIndex + batch.length) / items.length);
+  }
+}
