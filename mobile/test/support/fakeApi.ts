@@ -27,7 +27,12 @@ const emptyPage = { items: [], nextCursor: null };
 
 const defaultResponses = {
   'GET /me': profile,
-  'GET /home': { counts: { drafts: 0, inProgress: 0, toReview: 0, toPay: 0 } },
+  'GET /home': {
+    counts: { drafts: 0, inProgress: 0, toReview: 0, toPay: 0 },
+    feed: emptyPage,
+    upcomingEvents: [],
+    openSurveys: [],
+  },
   'GET /notifications/unread': { count: 0 },
 };
 
