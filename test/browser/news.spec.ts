@@ -10,7 +10,10 @@ import {
   pressAndConfirm,
 } from '../support/browserPages';
 import { test } from '../support/browserTest';
+import { createEvent } from '../support/events';
+import { createLine } from '../support/expenses';
 import { archivePost, createNumberedPosts, createPost, postFields } from '../support/news';
+import { createOpenSurvey } from '../support/surveys';
 
 function getPostCards(page) {
   return getButton(page, /^Hanna Reyes/);
@@ -68,11 +71,46 @@ test('acceptance 4: like, then love, counts as one reaction of kind love', async
   await createPost(team.hr);
   const page = await signIn(team.employee);
   await getPostCards(page).click();
-  await getReaction(page, 'Like').click();
-  await getReaction(page, 'Love').click();
-  await expect(page.getByRole('checkbox')).toHaveText(['Like', 'Love 1', 'Idea']);
+  await getReaction(page, 'Like: 0').click();
+  await expect(getReaction(page, 'Like: 1')).toBeChecked();
+  await getReaction(page, 'Love: 0').click();
+  await expect(getReaction(page, 'Love: 1')).toBeChecked();
+  await expect(getReaction(page, 'Like: 0')).not.toBeChecked();
   await getButton(page, 'Back').click();
   await expect(getPostCards(page)).toHaveAccessibleName(/Monday\. Love: 1$/);
+});
+
+test('Home shows posts, events and surveys without requesting their lists', async ({ team, openApp }) => {
+  const records = [await createPost(team.hr), await createEvent(team.hr), await createOpenSurvey(team.hr)];
+  const page = await openApp(team.employee);
+  for (const { title } of records) await expect(getText(page, title)).toBeVisible();
+  const paths = (await page.requests()).map((request) => new URL(request.url()).pathname);
+  expect(paths.filter((path) => /^\/(posts|events|surveys)/.test(path))).toEqual([]);
+});
+
+test('HR saves a draft, then edits and publishes it', async ({ team, openApp }) => {
+  const page = await openApp(team.hr, 'hr/posts');
+  await getButton(page, 'New post').click();
+  await getField(page, 'Title').fill('Sumer party');
+  await getField(page, 'Text').fill('Everyone is invited.');
+  await getButton(page, 'Save as draft').click();
+  await getButton(page, 'Edit post').click();
+  await getField(page, 'Title').fill('Summer party');
+  await getButton(page, 'Publish').click();
+  await expect(getButton(page, 'Archive')).toBeVisible();
+  expect((await team.employee.call('GET /posts')).items).toMatchObject([{ title: 'Summer party' }]);
+});
+
+test('a live publication offers to show the new post', async ({ team, server, openApp }) => {
+  const page = await openApp(team.employee);
+  await expect(getText(page, 'No news yet')).toBeVisible();
+  // This live change shows that the socket has connected.
+  await createLine(team.employee);
+  await expect(getButton(page, 'My drafts: 1')).toBeVisible();
+  await createPost(team.hr);
+  await server.runJobs(team);
+  await getButton(page, 'Show new posts').click();
+  await expect(getText(page, postFields.title)).toBeVisible();
 });
 
 test('pulling Home down refreshes the feed', async ({ team, openApp }) => {

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
+import { eventSummarySchema } from './events';
 import { postPageSchema } from './news';
+import { surveySummarySchema } from './surveys';
 
 const homeSchema = z.object({
   counts: z
     .object({ drafts: z.int(), inProgress: z.int(), toReview: z.int(), toPay: z.int() })
     .describe('Each count stops at 100'),
   feed: postPageSchema.describe('The first page of `GET /posts`, which continues from its cursor'),
+  upcomingEvents: z.array(eventSummarySchema),
+  openSurveys: z.array(surveySummarySchema).describe('Those that the caller has not answered'),
 });
 export type Home = z.output<typeof homeSchema>;
 

@@ -11,8 +11,10 @@ const topics: Topic[] = ['company', 'people'];
 
 export type ChartNode = OrgUnit | ChartPerson;
 
+type ChildKind = 'units' | 'members' | 'reports';
+
 /** One page of one kind of a node's children. */
-type PageRequest = { kind: 'units' | 'members' | 'reports'; parentId: string; cursor?: string };
+type PageRequest = { kind: ChildKind; parentId: string; cursor?: string };
 
 type RowPosition = { id: string; depth: number };
 export type NodeRow = RowPosition & {
@@ -40,12 +42,13 @@ export function useReportingLines(managerId?: string): ListQuery<ChartPerson> {
 }
 
 function listFirstPageRequests(node: ChartNode): PageRequest[] {
-  const parentId = node.id;
-  if (!isUnit(node)) return node.reportCount > 0 ? [{ kind: 'reports', parentId }] : [];
-  const requests: PageRequest[] = [];
-  if (node.memberCount > 0) requests.push({ kind: 'members', parentId });
-  if (node.childCount > 0) requests.push({ kind: 'units', parentId });
-  return requests;
+  const kinds: ChildKind[] = isUnit(node) ? ['members', 'units'] : ['reports'];
+  return kinds.map((kind) => ({ kind, parentId: node.id }));
+}
+
+function countChildren(node: ChartNode, kind: ChildKind): number {
+  if (!isUnit(node)) return node.reportCount;
+  return kind === 'members' ? node.memberCount : node.childCount;
 }
 
 function getRequestKey({ kind, parentId, cursor = '' }: PageRequest): string {
@@ -63,12 +66,6 @@ function fetchChildren(api: ApiClient, { kind, parentId, cursor }: PageRequest):
   }
 }
 
-/** A unit requests both kinds whatever its counts, since they can change while it is expanded. */
-function listExpansionRequests(node: ChartNode): PageRequest[] {
-  const kinds: PageRequest['kind'][] = isUnit(node) ? ['members', 'units'] : ['reports'];
-  return kinds.map((kind) => ({ kind, parentId: node.id }));
-}
-
 /** Flattens the expanded part of the tree under `roots` into rows for one virtualized list. A sole root starts expanded. */
 export function useChartRows(roots: ChartNode[]): ChartRow[] {
   const { api } = useSession();
@@ -76,7 +73,7 @@ export function useChartRows(roots: ChartNode[]): ChartRow[] {
   const [laterPageRequests, setLaterPageRequests] = useState<PageRequest[]>([]);
   const expandedNodes = chosenNodes ?? (roots.length === 1 ? roots : []);
 
-  const requests = [...expandedNodes.flatMap(listExpansionRequests), ...laterPageRequests];
+  const requests = [...expandedNodes.flatMap(listFirstPageRequests), ...laterPageRequests];
   const queries = useQueries({
     queries: requests.map((request) => ({
       queryKey: ['org chart', request],
@@ -106,7 +103,9 @@ export function useChartRows(roots: ChartNode[]): ChartRow[] {
   function listNodeRows(node: ChartNode, depth: number, isLeaf = false): ChartRow[] {
     if (visitedIds.has(node.id)) return [];
     visitedIds.add(node.id);
-    const firstPageRequests = isLeaf ? [] : listFirstPageRequests(node);
+    const firstPageRequests = isLeaf
+      ? []
+      : listFirstPageRequests(node).filter(({ kind }) => countChildren(node, kind) > 0);
     const otherNodes = expandedNodes.filter(({ id }) => id !== node.id);
     const isExpanded = otherNodes.length < expandedNodes.length;
     const row: NodeRow = {

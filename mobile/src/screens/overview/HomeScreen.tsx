@@ -8,6 +8,7 @@ import { useHasNewPost, useHome } from '../../services/overview';
 import { ListPage } from '../../templates/ListPage';
 import { FeedHeader } from './FeedHeader';
 import { Greeting } from './Greeting';
+import { HomeHighlights } from './HomeHighlights';
 import { HomeTiles } from './HomeTiles';
 
 export function HomeScreen(): ReactNode {
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactNode {
           {home && (
             <>
               <HomeTiles home={home} />
+              <HomeHighlights home={home} />
               <FeedHeader
                 publishAction={posts.length > 0 ? publishAction : undefined}
                 hasNewPost={hasNewPost}

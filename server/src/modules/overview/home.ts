@@ -4,8 +4,10 @@ import type { UserContext } from '../../platform/context';
 import { countBounded } from '../../platform/database/expressions';
 import { getQueueCondition } from '../approvals/queues';
 import { selectApprovals } from '../approvals/records';
+import { listUpcomingEvents } from '../events/queries';
 import { getOwnStageCondition } from '../expenses/reportQueries';
 import { listPosts } from '../news/postQueries';
+import { listOpenSurveys } from '../surveys/queries';
 
 const firstFeedPageSize = 10;
 
@@ -38,5 +40,7 @@ export async function getHome(context: UserContext): Promise<Home> {
   return {
     counts: await countWaitingItems(context),
     feed: await listPosts(context, { status: 'published', limit: firstFeedPageSize }),
+    upcomingEvents: await listUpcomingEvents(context),
+    openSurveys: await listOpenSurveys(context),
   };
 }
