@@ -11,14 +11,12 @@ export type ProductionServer = {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
 
+const builtEntryPath = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
 const maxOutputLength = 100_000;
 
 /** Runs the output of `npm run build` as `npm start` does, on a free port unless `PORT` is given. */
-export async function startProductionServer(environment: Record<string, string>): Promise<ProductionServer> {
-  const child = spawn(
-    process.execPath,
-    [fileURLToPath(new URL('../../server/dist/main.js', import.meta.url))],
-    {
+export async function startProductionServer(environment: Record<string, string>, nodeArguments = [builtEntryPath]): Promise<ProductionServer> {
+  const child = spawn(process.execPath, nodeArguments, {
       // Outside the repository's root, so a developer's `.env` is not read.
       cwd: new URL('.', import.meta.url),
       env: {

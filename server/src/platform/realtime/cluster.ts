@@ -18,6 +18,7 @@ export async function joinCluster({ sockets, settings, logger }: Services): Prom
   const pool = await createPool(settings.databaseUrl, 2);
   const clients = new Set<pg.PoolClient>();
   let mayHaveMissedEvents = false;
+  let nodeCount = 1;
 
   function isListener(client: pg.PoolClient): boolean {
     return client.listenerCount('notification') > 0;
@@ -49,12 +50,19 @@ export async function joinCluster({ sockets, settings, logger }: Services): Prom
   sockets.on('cluster:notifications', (deliveries) => emitNotificationsLocally(sockets, deliveries));
   sockets.on('cluster:resync', () => closeTransports(sockets));
 
-  const resyncTimer = setInterval(() => {
+  async function resyncClientsIfNeeded(): Promise<void> {
+    const previousNodeCount = nodeCount;
+    nodeCount = await sockets.sockets.adapter.serverCount();
+    // A node that died may have committed a change without emitting its event.
+    if (nodeCount < previousNodeCount) closeTransports(sockets);
+
     if (!mayHaveMissedEvents || ![...clients].some(isListener)) return;
     mayHaveMissedEvents = false;
     sockets.serverSideEmit('cluster:resync');
     closeTransports(sockets);
-  }, resyncCheckIntervalMs);
+  }
+
+  const resyncTimer = setInterval(() => void resyncClientsIfNeeded(), resyncCheckIntervalMs);
 
   return async () => {
     clearInterval(resyncTimer);
