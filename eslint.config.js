@@ -4,7 +4,7 @@ import typescriptEslint from 'typescript-eslint';
 
 // Each list runs from the top layer to the bottom one. A layer imports only from the layers after it.
 const serverModuleLayers = [
-  ['overview', 'payouts', 'imports', 'moderation', 'leavers', 'privacy', 'onboarding'],
+  ['overview', 'insights', 'payouts', 'imports', 'moderation', 'leavers', 'privacy', 'onboarding'],
   ['expenses', 'advances'],
   [
     'approvals',

@@ -15,18 +15,20 @@ const builtEntryPath = fileURLToPath(new URL('../../server/dist/main.js', import
 const maxOutputLength = 100_000;
 
 /** Runs the output of `npm run build` as `npm start` does, on a free port unless `PORT` is given. */
-export async function startProductionServer(environment: Record<string, string>, nodeArguments = [builtEntryPath]): Promise<ProductionServer> {
+export async function startProductionServer(
+  environment: Record<string, string>,
+  nodeArguments = [builtEntryPath],
+): Promise<ProductionServer> {
   const child = spawn(process.execPath, nodeArguments, {
-      // Outside the repository's root, so a developer's `.env` is not read.
-      cwd: new URL('.', import.meta.url),
-      env: {
-        MAIL_FROM: 'parvis@localhost.example',
-        PUBLIC_URL: 'http://localhost',
-        PORT: '0',
-        ...environment,
-      },
+    // Outside the repository's root, so a developer's `.env` is not read.
+    cwd: new URL('.', import.meta.url),
+    env: {
+      MAIL_FROM: 'parvis@localhost.example',
+      PUBLIC_URL: 'http://localhost',
+      PORT: '0',
+      ...environment,
     },
-  );
+  });
   const exit = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

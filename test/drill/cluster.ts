@@ -22,7 +22,11 @@ async function findFreePort() {
 
 /** A node keeps its ports across restarts, so its clients reconnect to it. */
 async function startNode(sharedEnvironment: object) {
-  const environment = { ...sharedEnvironment, PORT: await findFreePort(), WEBHOOK_PORT: await findFreePort() };
+  const environment = {
+    ...sharedEnvironment,
+    PORT: await findFreePort(),
+    WEBHOOK_PORT: await findFreePort(),
+  };
   let server = await startProductionServer(environment, nodeArguments);
   return {
     url: server.url,

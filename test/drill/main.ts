@@ -19,7 +19,9 @@ const workloadFactories = {
   mail: createMailWorkload,
 };
 
-const { values: options } = parseArgs({ options: { rounds: { type: 'string', default: '1' }, seed: { type: 'string', default: '1' } } });
+const { values: options } = parseArgs({
+  options: { rounds: { type: 'string', default: '1' }, seed: { type: 'string', default: '1' } },
+});
 
 /** Returns the number of steps that each workload completed. */
 async function runRound(cluster: Cluster, seed: number) {
@@ -50,7 +52,11 @@ async function runDrill() {
     for (let roundIndex = 0; roundIndex < Number(options.rounds); roundIndex += 1) {
       const seed = Number(options.seed) + roundIndex;
       const stepCounts = await runRound(cluster, seed);
-      console.log(`Seed ${seed} passed. Steps: ${Object.keys(workloadFactories).map((name, index) => `${name} ${stepCounts[index]}`).join(', ')}`);
+      console.log(
+        `Seed ${seed} passed. Steps: ${Object.keys(workloadFactories)
+          .map((name, index) => `${name} ${stepCounts[index]}`)
+          .join(', ')}`,
+      );
     }
   } finally {
     await cluster.stop();

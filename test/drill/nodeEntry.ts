@@ -7,7 +7,12 @@ await runServer({
   paymentProvider: {
     async createCharge(charge, signal) {
       const headers = { 'content-type': 'application/json' };
-      const response = await fetch(process.env.PAYMENT_URL, { method: 'POST', headers, body: JSON.stringify(charge), signal });
+      const response = await fetch(process.env.PAYMENT_URL, {
+        method: 'POST',
+        headers,
+        body: JSON.stringify(charge),
+        signal,
+      });
       return response.json();
     },
   },

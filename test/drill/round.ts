@@ -32,7 +32,10 @@ function createRandomSource(seed: number) {
 
 async function signIn({ nodes, inbox }: Cluster, email: string) {
   const client = new HttpClient(nodes[0].url);
-  const [code] = await Promise.all([inbox.waitForCode(email), client.call('POST /auth/code', { body: { email } })]);
+  const [code] = await Promise.all([
+    inbox.waitForCode(email),
+    client.call('POST /auth/code', { body: { email } }),
+  ]);
   const { token, user } = await client.call('POST /auth/verify', { body: { email, code } });
   return { ...user, token };
 }
@@ -41,7 +44,14 @@ async function signIn({ nodes, inbox }: Cluster, email: string) {
 export async function createRound(cluster: Cluster, seed: number) {
   const drawInteger = createRandomSource(seed);
   const domain = `round${seed}.example`;
-  const company = { name: domain, domain, currency: 'EUR', timeZone: 'Europe/Paris', hrName: 'Hanna Reyes', hrEmail: `hr@${domain}` };
+  const company = {
+    name: domain,
+    domain,
+    currency: 'EUR',
+    timeZone: 'Europe/Paris',
+    hrName: 'Hanna Reyes',
+    hrEmail: `hr@${domain}`,
+  };
   const { companyId } = await addCompany(cluster.database, company);
   const hr = await signIn(cluster, company.hrEmail);
 
@@ -77,7 +87,9 @@ export async function createRound(cluster: Cluster, seed: number) {
     sendReliably,
     callApi,
     async addUser(name: string, fields = {}) {
-      const { email } = await callApi(hr, 'POST /users', { body: { id: randomUUID(), name, email: `${name}@${domain}`, ...fields } });
+      const { email } = await callApi(hr, 'POST /users', {
+        body: { id: randomUUID(), name, email: `${name}@${domain}`, ...fields },
+      });
       return signIn(cluster, email);
     },
     runSql: (text: string) =>

@@ -24,5 +24,7 @@ test.each([
   const { id, groupId } = await createReportedMessage(team);
   await team.hr.call(`POST /moderation/messages/:id/${decision}`, { params: { id } });
   expect((await team.hr.call('GET /moderation')).items).toEqual([]);
-  expect((await team.manager.call('GET /groups/:id/messages', { params: { id: groupId } })).items[0]).toMatchObject(expectedMessage);
+  expect(
+    (await team.manager.call('GET /groups/:id/messages', { params: { id: groupId } })).items[0],
+  ).toMatchObject(expectedMessage);
 });

@@ -12,13 +12,16 @@ import { eventEndpoints } from './events';
 import { expenseEndpoints } from './expenses';
 import { fileEndpoints } from './files';
 import { importEndpoints } from './imports';
+import { insightEndpoints } from './insights';
 import { leaverEndpoints } from './leavers';
 import { moderationEndpoints } from './moderation';
 import { newsEndpoints } from './news';
 import { notificationEndpoints } from './notifications';
 import { overviewEndpoints } from './overview';
+import { payoutEndpoints } from './payouts';
 import { peopleEndpoints } from './people';
 import { poolEndpoints } from './pools';
+import { privacyEndpoints } from './privacy';
 import { rateEndpoints } from './rates';
 import { receiptEndpoints } from './receipts';
 import { rideEndpoints } from './rides';
@@ -50,6 +53,9 @@ export const contract = {
   ...importEndpoints,
   ...auditEndpoints,
   ...receiptEndpoints,
+  ...payoutEndpoints,
+  ...insightEndpoints,
+  ...privacyEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -21,7 +21,12 @@ const moderationItemSchema = z.object({
 export type ModerationItem = z.output<typeof moderationItemSchema>;
 
 export const moderationEndpoints = {
-  'GET /moderation': { summary: 'List the reported deals and messages, oldest report first', access: 'hr', query: pageQuerySchema, response: createPageSchema(moderationItemSchema) },
+  'GET /moderation': {
+    summary: 'List the reported deals and messages, oldest report first',
+    access: 'hr',
+    query: pageQuerySchema,
+    response: createPageSchema(moderationItemSchema),
+  },
   'POST /moderation/messages/:id/dismiss': { summary: 'Keep a reported message', access: 'hr' },
   'POST /moderation/messages/:id/remove': { summary: 'Remove a reported message', access: 'hr' },
 } as const satisfies Endpoints;

@@ -50,7 +50,11 @@ export const currencySchema = z
   .superRefine(applyRule((code) => (isCurrency(code) ? null : { code: 'currency_invalid' })));
 
 export const plainDateSchema = z.iso.date().superRefine(applyRule(validatePlainDate));
-export const instantSchema = z.iso.datetime({ offset: true }).superRefine(applyRule(validatePlainDate));
+// Normalized to UTC, so instants compare as text and PostgreSQL accepts every offset.
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => new Date(text).toISOString())
+  .superRefine(applyRule(validatePlainDate));
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number<number>().int().min(1).max(limits.pageSize).default(20),

@@ -16,6 +16,7 @@ export type Topic =
   | 'moderation'
   | 'news'
   | 'notifications'
+  | 'payouts'
   | 'people'
   | 'pools'
   | 'rates'

@@ -14,10 +14,14 @@ import { expenseErrors } from './expenses';
 import { fileErrors } from './files';
 import { type ErrorCatalog, formatMessage, type MessageParams } from './format';
 import { importErrors } from './imports';
+import { insightErrors } from './insights';
+import { leaverErrors } from './leavers';
 import { moderationErrors } from './moderation';
 import { newsErrors } from './news';
+import { payoutErrors } from './payouts';
 import { peopleErrors } from './people';
 import { poolErrors } from './pools';
+import { privacyErrors } from './privacy';
 import { receiptErrors } from './receipts';
 import { rideErrors } from './rides';
 import { surveyErrors } from './surveys';
@@ -44,6 +48,10 @@ const errorCatalog = {
   ...importErrors,
   ...auditErrors,
   ...receiptErrors,
+  ...payoutErrors,
+  ...insightErrors,
+  ...privacyErrors,
+  ...leaverErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalog;

@@ -10,9 +10,13 @@ import { eventNotifications } from './events';
 import { expenseNotifications } from './expenses';
 import { formatMessage, type MessageParams, type Translations } from './format';
 import { importNotifications } from './imports';
+import { insightNotifications } from './insights';
+import { leaverNotifications } from './leavers';
 import { moderationNotifications } from './moderation';
 import { newsNotifications } from './news';
+import { payoutNotifications } from './payouts';
 import { poolNotifications } from './pools';
+import { privacyNotifications } from './privacy';
 import { receiptNotifications } from './receipts';
 import { rideNotifications } from './rides';
 import { surveyNotifications } from './surveys';
@@ -34,6 +38,10 @@ const notificationCatalog = {
   ...importNotifications,
   ...auditNotifications,
   ...receiptNotifications,
+  ...payoutNotifications,
+  ...insightNotifications,
+  ...privacyNotifications,
+  ...leaverNotifications,
 };
 
 export type NotificationKind = keyof typeof notificationCatalog;

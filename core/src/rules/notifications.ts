@@ -8,6 +8,7 @@ const pathByTargetType = {
   group: 'groups/:id',
   moderation: 'hr/moderation',
   expense_report: 'expense-reports/:id',
+  my_money: 'money',
   pool: 'pools/:id',
   post: 'posts/:id',
   ride: 'rides/:id',

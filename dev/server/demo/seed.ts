@@ -8,6 +8,7 @@ import { seedDeals } from './deals';
 import { seedEvents } from './events';
 import { seedExpenses } from './expenses';
 import { seedNews } from './news';
+import { seedPayouts } from './payouts';
 import { type Demo, seedPeople } from './people';
 import { seedPools } from './pools';
 import { seedRides } from './rides';
@@ -26,6 +27,7 @@ const areaSeeders = [
   seedCards,
   seedBenefits,
   seedAdvances,
+  seedPayouts,
 ];
 
 /** Creates the demo company through the API, and an empty second company. */

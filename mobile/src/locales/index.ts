@@ -9,10 +9,14 @@ import dealsPlurals from './en/deals.json';
 import eventsPlurals from './en/events.json';
 import expensesPlurals from './en/expenses.json';
 import importsPlurals from './en/imports.json';
+import insightsPlurals from './en/insights.json';
+import leaversPlurals from './en/leavers.json';
 import moderationPlurals from './en/moderation.json';
 import newsPlurals from './en/news.json';
+import payoutsPlurals from './en/payouts.json';
 import peoplePlurals from './en/people.json';
 import poolsPlurals from './en/pools.json';
+import privacyPlurals from './en/privacy.json';
 import ridesPlurals from './en/rides.json';
 import settingsPlurals from './en/settings.json';
 import surveysPlurals from './en/surveys.json';
@@ -29,11 +33,15 @@ import deals from './fr/deals.json';
 import events from './fr/events.json';
 import expenses from './fr/expenses.json';
 import imports from './fr/imports.json';
+import insights from './fr/insights.json';
+import leavers from './fr/leavers.json';
 import moderation from './fr/moderation.json';
 import news from './fr/news.json';
 import overview from './fr/overview.json';
+import payouts from './fr/payouts.json';
 import people from './fr/people.json';
 import pools from './fr/pools.json';
+import privacy from './fr/privacy.json';
 import rides from './fr/rides.json';
 import settings from './fr/settings.json';
 import surveys from './fr/surveys.json';
@@ -58,6 +66,10 @@ export const englishPlurals = {
   ...auditPlurals,
   ...peoplePlurals,
   ...settingsPlurals,
+  ...payoutsPlurals,
+  ...insightsPlurals,
+  ...privacyPlurals,
+  ...leaversPlurals,
 };
 
 export const french = {
@@ -82,4 +94,8 @@ export const french = {
   ...audit,
   ...people,
   ...settings,
+  ...payouts,
+  ...insights,
+  ...privacy,
+  ...leavers,
 };

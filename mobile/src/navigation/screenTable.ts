@@ -12,10 +12,14 @@ import { dealScreens } from './areas/deals';
 import { eventScreens } from './areas/events';
 import { expenseScreens } from './areas/expenses';
 import { importScreens } from './areas/imports';
+import { insightScreens } from './areas/insights';
+import { leaverScreens } from './areas/leavers';
 import { moderationScreens } from './areas/moderation';
 import { newsScreens } from './areas/news';
+import { payoutScreens } from './areas/payouts';
 import { peopleScreens } from './areas/people';
 import { poolScreens } from './areas/pools';
+import { privacyScreens } from './areas/privacy';
 import { rideScreens } from './areas/rides';
 import { settingsScreens } from './areas/settings';
 import { surveyScreens } from './areas/surveys';
@@ -42,6 +46,10 @@ const screenTable = {
   ...peopleScreens,
   ...settingsScreens,
   ...communityScreens,
+  ...payoutScreens,
+  ...insightScreens,
+  ...privacyScreens,
+  ...leaverScreens,
 };
 
 export type NamedScreen = ScreenDefinition & { name: string };

@@ -11,9 +11,11 @@ import { chatRoutes } from './chat/routes';
 import { companyRoutes } from './company/routes';
 import { dealRoutes } from './deals/routes';
 import { eventRoutes } from './events/routes';
+import { expenseJobs } from './expenses/jobs';
 import { expenseRoutes } from './expenses/routes';
 import { fileRoutes } from './files/routes';
 import { importRoutes } from './imports/routes';
+import { insightRoutes } from './insights/routes';
 import { leaverRoutes } from './leavers/routes';
 import { moderationRoutes } from './moderation/routes';
 import { newsRoutes } from './news/routes';
@@ -21,10 +23,13 @@ import { broadcastJob } from './notifications/broadcasts';
 import { notificationMailJob } from './notifications/mail';
 import { notificationRoutes } from './notifications/routes';
 import { overviewRoutes } from './overview/routes';
+import { payoutJobs } from './payouts/jobs';
+import { payoutRoutes } from './payouts/routes';
 import { invitationMailJob } from './people/jobs';
 import { peopleRoutes } from './people/routes';
 import { poolJobs } from './pools/jobs';
 import { poolRoutes } from './pools/routes';
+import { privacyRoutes } from './privacy/routes';
 import { rateRoutes } from './rates/routes';
 import { receiptJobs } from './receipts/jobs';
 import { receiptRoutes } from './receipts/routes';
@@ -58,6 +63,9 @@ export const routes: Routes<Contract> = {
   ...importRoutes,
   ...auditRoutes,
   ...receiptRoutes,
+  ...payoutRoutes,
+  ...insightRoutes,
+  ...privacyRoutes,
 };
 
 export const jobs: Job[] = [
@@ -68,4 +76,6 @@ export const jobs: Job[] = [
   ...poolJobs,
   ...cardJobs,
   ...receiptJobs,
+  ...payoutJobs,
+  ...expenseJobs,
 ];

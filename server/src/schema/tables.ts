@@ -10,7 +10,9 @@ import type { ExpenseTables } from './expenses';
 import type { FileTables } from './files';
 import type { FoundationTables } from './foundation';
 import type { ImportTables } from './imports';
+import type { InsightTables } from './insights';
 import type { NewsTables } from './news';
+import type { PayoutTables } from './payouts';
 import type { PeopleTables } from './people';
 import type { PoolTables } from './pools';
 import type { ReceiptTables } from './receipts';
@@ -35,4 +37,6 @@ export type Tables = FoundationTables &
   ImportTables &
   ReceiptTables &
   PeopleTables &
-  FileTables;
+  FileTables &
+  PayoutTables &
+  InsightTables;

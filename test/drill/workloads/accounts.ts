@@ -7,8 +7,13 @@ import { submitNewReport } from './expenses';
 const stepIntervalMs = 1500;
 
 export async function createSignOutWorkload(round: Round): Promise<Workload> {
-  const users = await Promise.all(Array.from({ length: 6 }, (_value, index) => round.addUser(`visitor${index}`)));
-  const sessions = users.map((user) => ({ user, sockets: round.cluster.nodes.map((node) => openReconnectingSocket(node, user)) }));
+  const users = await Promise.all(
+    Array.from({ length: 6 }, (_value, index) => round.addUser(`visitor${index}`)),
+  );
+  const sessions = users.map((user) => ({
+    user,
+    sockets: round.cluster.nodes.map((node) => openReconnectingSocket(node, user)),
+  }));
   const allSockets = sessions.flatMap(({ sockets }) => sockets);
   await retryUntilSuccess(() => assert(allSockets.every(({ connected }) => connected)));
   const signedOutSockets = [];
@@ -23,7 +28,10 @@ export async function createSignOutWorkload(round: Round): Promise<Workload> {
     },
     async verify() {
       // An inactive socket was closed or rejected by the server, and does not reconnect.
-      assert(signedOutSockets.every(({ active }) => !active), 'a signed-out socket is still active');
+      assert(
+        signedOutSockets.every(({ active }) => !active),
+        'a signed-out socket is still active',
+      );
     },
     dispose: () => allSockets.forEach((socket) => socket.disconnect()),
   };
@@ -42,8 +50,15 @@ export async function createMailWorkload(round: Round): Promise<Workload> {
     },
     async verify() {
       const dueRows = await round.runSql('select target_id from notifications where mail_due_at is not null');
-      const sentOrDue = JSON.stringify([dueRows, round.cluster.inbox.messages.filter(({ to }) => to === reviewer.email)]);
-      assert.deepEqual(reportIds.filter((id) => !sentOrDue.includes(id)), [], 'a mail was neither sent nor kept for a retry');
+      const sentOrDue = JSON.stringify([
+        dueRows,
+        round.cluster.inbox.messages.filter(({ to }) => to === reviewer.email),
+      ]);
+      assert.deepEqual(
+        reportIds.filter((id) => !sentOrDue.includes(id)),
+        [],
+        'a mail was neither sent nor kept for a retry',
+      );
     },
   };
 }

@@ -5,14 +5,26 @@ import type { Round, Workload } from '../round';
 export async function createCardWorkload(round: Round): Promise<Workload> {
   const { callApi, drawInteger, hr, companyId } = round;
   const holder = await round.addUser('holder');
-  const { id: cardId } = await callApi(hr, 'POST /cards', { body: { id: randomUUID(), userId: holder.id, last4: '4242' } });
+  const { id: cardId } = await callApi(hr, 'POST /cards', {
+    body: { id: randomUUID(), userId: holder.id, last4: '4242' },
+  });
   let expectedBalanceCents = 0;
   let chargeCount = 0;
 
   function deliverEvent(type: string, externalId: string, cents: number) {
-    const event = { type, externalId, merchant: 'Shop', currency: 'EUR', amountCents: cents, billedCents: cents, at: new Date() };
+    const event = {
+      type,
+      externalId,
+      merchant: 'Shop',
+      currency: 'EUR',
+      amountCents: cents,
+      billedCents: cents,
+      at: new Date(),
+    };
     const body = JSON.stringify({ card: { companyId, cardId }, event });
-    return round.sendReliably((node) => fetch(node.webhookUrl, { method: 'POST', headers: { 'content-type': 'application/json' }, body }));
+    return round.sendReliably((node) =>
+      fetch(node.webhookUrl, { method: 'POST', headers: { 'content-type': 'application/json' }, body }),
+    );
   }
 
   return {
@@ -20,7 +32,10 @@ export async function createCardWorkload(round: Round): Promise<Workload> {
       const [topUpCents, heldCents, settledCents] = Array.from({ length: 3 }, () => 1 + drawInteger(100_00));
       const externalId = randomUUID();
       await Promise.all([
-        callApi(hr, 'POST /cards/:id/top-up', { params: { id: cardId }, body: { id: randomUUID(), amountCents: topUpCents } }),
+        callApi(hr, 'POST /cards/:id/top-up', {
+          params: { id: cardId },
+          body: { id: randomUUID(), amountCents: topUpCents },
+        }),
         deliverEvent('authorization', externalId, heldCents),
         deliverEvent('settlement', externalId, settledCents),
       ]);
@@ -32,7 +47,9 @@ export async function createCardWorkload(round: Round): Promise<Workload> {
         select balance_cents, (select sum(amount_cents)::bigint from card_ledger_entries) as ledger_cents,
           (select count(*) from card_transactions) as charge_count
         from cards`);
-      assert.deepEqual(totals, [{ balanceCents: expectedBalanceCents, ledgerCents: expectedBalanceCents, chargeCount }]);
+      assert.deepEqual(totals, [
+        { balanceCents: expectedBalanceCents, ledgerCents: expectedBalanceCents, chargeCount },
+      ]);
     },
   };
 }

@@ -4,7 +4,12 @@ import { io } from 'socket.io-client';
 import { retryUntilSuccess, type Round, type Workload } from '../round';
 
 export function openReconnectingSocket({ url }, { token }) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnectionDelayMax: 1000 });
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: 1000,
+  });
   socket.on('connect_error', ({ message }) => {
     if (message === 'unavailable') setTimeout(() => socket.connect(), 500);
   });
@@ -18,7 +23,10 @@ function followGroup(round: Round, user, node, groupId: string) {
 
   async function fetchMissedMessages() {
     const query = { afterRevision: bodies.length, limit: 100 };
-    const { items, nextCursor } = await round.callApi(user, 'GET /groups/:id/messages', { params: { id: groupId }, query });
+    const { items, nextCursor } = await round.callApi(user, 'GET /groups/:id/messages', {
+      params: { id: groupId },
+      query,
+    });
     for (const { sequence, body } of items) bodies[sequence - 1] = body;
     if (nextCursor) await fetchMissedMessages();
   }
@@ -33,14 +41,23 @@ function followGroup(round: Round, user, node, groupId: string) {
 
 export async function createChatWorkload(round: Round): Promise<Workload> {
   const users = await Promise.all(['ann', 'bob', 'cat', 'dan'].map((name) => round.addUser(name)));
-  const { id: groupId } = await round.callApi(round.hr, 'POST /groups', { body: { id: randomUUID(), name: 'Team', memberIds: users.map(({ id }) => id) } });
-  const members = users.map((user, index) => followGroup(round, user, round.cluster.nodes[index % 2], groupId));
+  const { id: groupId } = await round.callApi(round.hr, 'POST /groups', {
+    body: { id: randomUUID(), name: 'Team', memberIds: users.map(({ id }) => id) },
+  });
+  const members = users.map((user, index) =>
+    followGroup(round, user, round.cluster.nodes[index % 2], groupId),
+  );
   const acknowledgedBodies: string[] = [];
 
   return {
     async runStep() {
       const { socket } = members[round.drawInteger(members.length)];
-      const message = { clientId: randomUUID(), groupId, kind: 'text', body: `Message ${acknowledgedBodies.length}` };
+      const message = {
+        clientId: randomUUID(),
+        groupId,
+        kind: 'text',
+        body: `Message ${acknowledgedBodies.length}`,
+      };
       await retryUntilSuccess(async () => {
         assert(socket.connected);
         assert.equal((await socket.timeout(5000).emitWithAck('message:send', message)).body, message.body);

@@ -6,7 +6,9 @@ import type { Round, Workload } from '../round';
 export async function submitNewReport({ callApi, drawInteger }: Round, owner) {
   const line = { ...lineFields, id: randomUUID(), amountCents: 1 + drawInteger(25_00) };
   const { id: lineId } = await callApi(owner, 'POST /expense-lines', { body: line });
-  const { id, version } = await callApi(owner, 'POST /expense-reports', { body: { id: randomUUID(), lineIds: [lineId] } });
+  const { id, version } = await callApi(owner, 'POST /expense-reports', {
+    body: { id: randomUUID(), lineIds: [lineId] },
+  });
   await callApi(owner, 'POST /expense-reports/:id/submit', { params: { id } }, ['request_locked']);
   return { id, version: version + 1, amountCents: line.amountCents };
 }
@@ -20,9 +22,19 @@ export async function createExpenseWorkload(round: Round): Promise<Workload> {
     async runStep() {
       const { id, version, amountCents } = await submitNewReport(round, employee);
       for (const [stepIndex, reviewer] of [manager, round.hr].entries()) {
-        await round.callApi(reviewer, 'POST /expense-reports/:id/approve', { params: { id }, body: { version: version + stepIndex } }, ['stale_version']);
+        await round.callApi(
+          reviewer,
+          'POST /expense-reports/:id/approve',
+          { params: { id }, body: { version: version + stepIndex } },
+          ['stale_version'],
+        );
       }
-      acknowledgedReports.push({ id, amountCents, totalCents: amountCents, steps: 'submitted,manager_approved,approved' });
+      acknowledgedReports.push({
+        id,
+        amountCents,
+        totalCents: amountCents,
+        steps: 'submitted,manager_approved,approved',
+      });
     },
     async verify() {
       const storedReports = await round.runSql(`

@@ -4,9 +4,17 @@ import { sumCents } from '@parvis/core/rules/money';
 import { getDateInDays } from '../../../dev/server/demo/people';
 import type { Round, Workload } from '../round';
 
-export async function createPoolWorkload({ callApi, drawInteger, addUser, hr, cluster }: Round): Promise<Workload> {
+export async function createPoolWorkload({
+  callApi,
+  drawInteger,
+  addUser,
+  hr,
+  cluster,
+}: Round): Promise<Workload> {
   const contributor = await addUser('contributor');
-  const { id } = await callApi(hr, 'POST /pools', { body: { id: randomUUID(), title: 'Gift', goalCents: 100_00, deadline: getDateInDays(7) } });
+  const { id } = await callApi(hr, 'POST /pools', {
+    body: { id: randomUUID(), title: 'Gift', goalCents: 100_00, deadline: getDateInDays(7) },
+  });
   const amounts: number[] = [];
   const pendingContributions = new Set();
 
@@ -24,8 +32,17 @@ export async function createPoolWorkload({ callApi, drawInteger, addUser, hr, cl
     async verify() {
       // Repeating the request resolves a pending payment without waiting for the job.
       await Promise.all([...pendingContributions].map(sendContribution));
-      assert.deepEqual(cluster.paymentProvider.listPaidCharges(id).map(({ amountCents }) => amountCents).sort(), amounts.toSorted());
-      assert.equal((await callApi(hr, 'GET /pools/:id', { params: { id } })).collectedCents, sumCents(amounts));
+      assert.deepEqual(
+        cluster.paymentProvider
+          .listPaidCharges(id)
+          .map(({ amountCents }) => amountCents)
+          .sort(),
+        amounts.toSorted(),
+      );
+      assert.equal(
+        (await callApi(hr, 'GET /pools/:id', { params: { id } })).collectedCents,
+        sumCents(amounts),
+      );
     },
   };
 }

@@ -9,9 +9,13 @@ import { eventCases } from './events';
 import { expenseCases } from './expenses';
 import { foundationCases } from './foundation';
 import { importCases } from './imports';
+import { insightCases } from './insights';
+import { leaverCases } from './leavers';
 import { moderationCases } from './moderation';
 import { newsCases } from './news';
+import { payoutCases } from './payouts';
 import { poolCases } from './pools';
+import { privacyCases } from './privacy';
 import { receiptCases } from './receipts';
 import { rideCases } from './rides';
 import { surveyCases } from './surveys';
@@ -34,4 +38,8 @@ export const accessCases = {
   ...importCases,
   ...auditCases,
   ...receiptCases,
+  ...payoutCases,
+  ...insightCases,
+  ...privacyCases,
+  ...leaverCases,
 };

@@ -7,7 +7,11 @@ async function createDecisionCase(team: Team) {
 }
 
 export const moderationCases: AccessCases = {
-  'GET /moderation': async (team) => ({ scope: 'privateList', caller: team.hr, marker: (await createReportedMessage(team)).id }),
+  'GET /moderation': async (team) => ({
+    scope: 'privateList',
+    caller: team.hr,
+    marker: (await createReportedMessage(team)).id,
+  }),
   'POST /moderation/messages/:id/dismiss': createDecisionCase,
   'POST /moderation/messages/:id/remove': createDecisionCase,
 };

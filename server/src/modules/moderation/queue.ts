@@ -22,12 +22,25 @@ const reportedContent = sql<ReportedRow>`(
   join messages on messages.id = message_id
   join groups on groups.id = group_id)`;
 
-export async function listReportedContent({ db }: Context, pageQuery: PageQuery): Promise<Page<ModerationItem>> {
-  const query = db.selectFrom(reportedContent.as('item')).innerJoin('users', 'users.id', 'item.authorId').selectAll('item').select(['users.name', 'users.photoId']);
-  const page = await fetchPage(query, pageQuery, { columns: ['item.reportedAt', 'item.id'], direction: 'asc' });
+export async function listReportedContent(
+  { db }: Context,
+  pageQuery: PageQuery,
+): Promise<Page<ModerationItem>> {
+  const query = db
+    .selectFrom(reportedContent.as('item'))
+    .innerJoin('users', 'users.id', 'item.authorId')
+    .selectAll('item')
+    .select(['users.name', 'users.photoId']);
+  const page = await fetchPage(query, pageQuery, {
+    columns: ['item.reportedAt', 'item.id'],
+    direction: 'asc',
+  });
   return mapPage(page, (row) => ({
     ...row,
     author: toPerson(row.authorId, row.name, row.photoId),
-    mediaUrl: getFileUrl(row.type === 'deal' ? `/deals/${row.id}/photo` : `/messages/${row.id}/media`, row.mediaId),
+    mediaUrl: getFileUrl(
+      row.type === 'deal' ? `/deals/${row.id}/photo` : `/messages/${row.id}/media`,
+      row.mediaId,
+    ),
   }));
 }

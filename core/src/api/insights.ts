@@ -1,0 +1,3 @@
+import type { Endpoints } from './endpoint';
+
+export const insightEndpoints = {} as const satisfies Endpoints;

@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const payoutErrors = {} satisfies ErrorCatalog;
+
+export const payoutNotifications = {} satisfies NotificationCatalog;

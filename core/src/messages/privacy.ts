@@ -1,0 +1,5 @@
+import type { ErrorCatalog, NotificationCatalog } from './format';
+
+export const privacyErrors = {} satisfies ErrorCatalog;
+
+export const privacyNotifications = {} satisfies NotificationCatalog;

@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export const payoutScreens = {} satisfies ScreenDefinitions;

@@ -1,0 +1,1 @@
+export type PayoutTables = Record<never, 'payouts'>;

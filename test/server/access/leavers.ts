@@ -1,0 +1,3 @@
+import type { AccessCases } from './accessCase';
+
+export const leaverCases: AccessCases = {};
