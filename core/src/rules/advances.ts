@@ -16,7 +16,7 @@ export type BorrowingLimits = {
   loanCeilingCents: number;
 };
 
-type AdvanceFields = { type: AdvanceType; amountCents: number; months: number };
+export type AdvanceTerms = { type: AdvanceType; amountCents: number; months: number };
 
 /** `dueMonth` has the form `YYYY-MM`. */
 export type PlannedInstalment = { dueMonth: string; amountCents: number };
@@ -33,7 +33,7 @@ export function validateAdvanceMonths(type: AdvanceType, months: number): Violat
 
 /** The violation names the limit, so it must not be shown to a reviewer. */
 export function validateAdvanceAmount(
-  { type, amountCents, months }: AdvanceFields,
+  { type, amountCents, months }: AdvanceTerms,
   limits: BorrowingLimits,
 ): Violation | null {
   const limitCents = type === 'advance' ? limits.advanceLimitCents : limits.loanCeilingCents;
@@ -59,7 +59,7 @@ function addMonths(month: string, monthCount: number): string {
  * Instalments are rounded down, and the last one takes the remainder.
  */
 export function planInstalments(
-  { type, amountCents, months }: AdvanceFields,
+  { type, amountCents, months }: AdvanceTerms,
   payoutDate: string,
 ): PlannedInstalment[] {
   const firstMonth = addMonths(payoutDate.slice(0, 7), type === 'advance' ? 0 : 1);
