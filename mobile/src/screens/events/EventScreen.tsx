@@ -56,7 +56,7 @@ function useRegistrationActions({ id, status, registrationStatus, actions }: Eve
     },
     actions.includes('unregister') && {
       ...cancellationTexts,
-      variant: 'danger',
+      variant: 'secondary',
       run: () => cancelRegistration(id),
     },
   ];
