@@ -170,6 +170,7 @@ export const chatEndpoints = {
 } as const satisfies Endpoints;
 
 export type ReadMarker = { groupId: string; sequence: number };
+export type SendResult = Message | ErrorBody;
 export type JoinResult = { groupId: string; revision: number };
 
 export type ChatServerEvents = {
@@ -182,5 +183,5 @@ export type ChatServerEvents = {
 export type ChatClientEvents = {
   /** Checks membership and returns the revision, from which a client detects a missed event. */
   join: (groupId: string, acknowledge: (result: JoinResult | ErrorBody) => void) => void;
-  'message:send': (message: NewMessage, acknowledge: (result: Message | ErrorBody) => void) => void;
+  'message:send': (message: NewMessage, acknowledge: (result: SendResult) => void) => void;
 };

@@ -1,4 +1,5 @@
 import type { Violation } from '../messages/errors';
+import { limits } from './limits';
 import type { Role } from './people';
 import { validateLength, validateRequiredText } from './text';
 
@@ -66,6 +67,10 @@ export function listMessageActions(
   if (message.deletedBy) return [];
   if (message.userId === viewer.id) return ['delete'];
   return viewer.role === 'hr' && groupKind === 'open' ? ['remove', 'report'] : ['report'];
+}
+
+export function validateGroupName(name: string): Violation | null {
+  return validateRequiredText(name, limits.nameLength);
 }
 
 export function validateMessageBody(body: string, kind: MessageKind): Violation | null {

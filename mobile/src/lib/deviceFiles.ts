@@ -30,11 +30,16 @@ export function toFormPart({ id, uri, contentType }: LocalFile): Promise<Blob> {
   return Promise.resolve({ uri, name: id, type: contentType } as unknown as Blob);
 }
 
-export async function saveDownload({ name, bytes, contentType }: DownloadedFile): Promise<void> {
+/** Returns the URI of a copy that lasts until sign-out at most. */
+export function cacheDownload({ name, bytes }: DownloadedFile): string {
   downloadDirectory.create({ idempotent: true });
   const file = new File(downloadDirectory, name.replace(/[\\/:*?"<>|#%]/g, '-'));
   file.write(new Uint8Array(bytes));
-  await shareAsync(file.uri, { mimeType: contentType.split(';')[0] });
+  return file.uri;
+}
+
+export async function saveDownload(file: DownloadedFile): Promise<void> {
+  await shareAsync(cacheDownload(file), { mimeType: file.contentType.split(';')[0] });
 }
 
 export async function clearCachedFiles(): Promise<void> {

@@ -19,10 +19,14 @@ export function deleteRetainedFile(fileId: string): Promise<void> {
   return del(fileId, fileStore);
 }
 
-export function saveDownload({ name, bytes, contentType }: DownloadedFile): Promise<void> {
+export function cacheDownload({ bytes, contentType }: DownloadedFile): string {
+  return URL.createObjectURL(new Blob([bytes], { type: contentType }));
+}
+
+export function saveDownload(file: DownloadedFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: contentType }));
-  link.download = name;
+  link.href = cacheDownload(file);
+  link.download = file.name;
   link.click();
   URL.revokeObjectURL(link.href);
   return Promise.resolve();

@@ -1,10 +1,14 @@
 import type { OutboxEntry } from '../lib/outboxStore';
 import type { Session } from '../lib/session';
+import { messageEntryKind, sendMessageEntry } from './chatSender';
 import { lineEntryKind, sendLineEntry } from './expenseLines';
 
 type Sender = (session: Session, entry: OutboxEntry<never>) => Promise<void>;
 
-const senderByKind: Record<string, Sender> = { [lineEntryKind]: sendLineEntry };
+const senderByKind: Record<string, Sender> = {
+  [lineEntryKind]: sendLineEntry,
+  [messageEntryKind]: sendMessageEntry,
+};
 
 /** Uploads the entry's file first, so an entry counts as sent only once its file has arrived too. */
 export async function sendOutboxEntry(session: Session, entry: OutboxEntry): Promise<void> {

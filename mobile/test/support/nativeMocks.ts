@@ -39,6 +39,24 @@ jest.mock('expo-image', () => {
   return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
 });
 
+jest.mock('expo-audio', () => {
+  const mockRecorder = {
+    uri: 'file:///recording.m4a',
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(async () => {}),
+    getStatus: jest.fn(() => ({ durationMillis: 0 })),
+  };
+  return {
+    RecordingPresets: {},
+    getRecordingPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+    requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    setAudioModeAsync: jest.fn(),
+    useAudioRecorder: () => mockRecorder,
+    mockRecorder,
+  };
+});
+
 // A socket that never connects.
 jest.mock('socket.io-client', () => {
   const socket = { connected: false };
