@@ -26,7 +26,7 @@ type GroupState = {
   kind: GroupKind;
   closed: boolean;
   isMember: boolean;
-  adminId: string | null;
+  adminId?: string | null;
   isPeerActive: boolean | null;
 };
 

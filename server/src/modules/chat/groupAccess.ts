@@ -1,6 +1,7 @@
 import { type GroupAction, validateGroupAction } from '@parvis/core/rules/chat';
 import { type Nullable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
+import { acquireLock } from '../../platform/database/locks';
 import { assertValid, createNotFoundError } from '../../platform/errors';
 import { getRoomName } from '../../platform/realtime/rooms';
 import type { Tables } from '../../schema/tables';
@@ -67,14 +68,12 @@ export async function getReadableGroup(context: UserContext, id: string): Promis
   return group;
 }
 
-/** Serializes every change to the group's members and messages. */
-export async function lockGroup({ db }: Context, id: string): Promise<Selectable<Tables['groups']>> {
-  return db
-    .selectFrom('groups')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+/**
+ * Serializes every change to the group's members and messages.
+ * An advisory lock wakes one waiting sender at each commit, where a row lock would wake them all.
+ */
+export function lockGroup(context: Context, id: string): Promise<void> {
+  return acquireLock(context, `group:${id}`);
 }
 
 export async function beginGroupAction(

@@ -42,7 +42,12 @@ async function hasReportedMessage({ db }: UserContext, groupId: string): Promise
 
 /** Makes the group read-only and removes it from the list of open groups. */
 export async function closeGroup(context: UserContext, groupId: string): Promise<void> {
-  const group = await lockGroup(context, groupId);
+  await lockGroup(context, groupId);
+  const group = await context.db
+    .selectFrom('groups')
+    .select(['kind', 'name', 'closed'])
+    .where('id', '=', groupId)
+    .executeTakeFirstOrThrow(createNotFoundError);
   if (group.kind !== 'open' && !(await hasReportedMessage(context, groupId))) throw createNotFoundError();
   if (group.closed) return;
   await context.db.updateTable('groups').set({ closed: true }).where('id', '=', groupId).execute();

@@ -1,9 +1,10 @@
+import type { Message } from '@parvis/core/api/chat';
 import { millisecondsPerHour } from '@parvis/core/rules/dates';
 import type { UserContext } from '../../platform/context';
 import { getRoomName } from '../../platform/realtime/rooms';
 import { notifyUsers } from '../notifications/delivery';
 import { isUnreadRow, markNotificationRead } from '../notifications/inbox';
-import { getReadableGroup, type GroupRow } from './groupAccess';
+import { getReadableGroup } from './groupAccess';
 
 function listUnreadNotifications(
   { db }: UserContext,
@@ -19,16 +20,20 @@ function listUnreadNotifications(
 }
 
 /** Notifies only of a message that starts a direct conversation, or resumes it after an hour. */
-export async function notifyPeer(context: UserContext, group: GroupRow): Promise<void> {
-  if (!group.peerId) return;
-  const idleMs = context.now.getTime() - Date.parse(group.lastActivityAt);
-  if (group.lastSequence > 0 && idleMs < millisecondsPerHour) return;
-  if ((await listUnreadNotifications(context, group.id, group.peerId)).length > 0) return;
-  await notifyUsers(context, [group.peerId], {
+export async function notifyPeer(
+  context: UserContext,
+  peerId: string,
+  { groupId, sequence }: Message,
+  previousActivityAt: string,
+): Promise<void> {
+  const idleMs = context.now.getTime() - Date.parse(previousActivityAt);
+  if (sequence > 1 && idleMs < millisecondsPerHour) return;
+  if ((await listUnreadNotifications(context, groupId, peerId)).length > 0) return;
+  await notifyUsers(context, [peerId], {
     kind: 'message_received',
     params: { name: context.actor.name },
     targetType: 'group',
-    targetId: group.id,
+    targetId: groupId,
   });
 }
 
