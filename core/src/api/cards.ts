@@ -80,6 +80,7 @@ export type CardMatch = z.output<typeof cardMatchSchema>;
 
 const transactionSchema = cardMatchSchema.extend({
   cardId: idSchema,
+  userId: idSchema,
   externalId: z.string().describe('The issuer’s id, or that of the statement row'),
   source: z.enum(transactionSources),
   kind: z.enum(transactionKinds),
@@ -133,6 +134,12 @@ export const cardEndpoints = {
   },
   'GET /cards/:id/transactions': {
     summary: 'List a card’s transactions, newest first',
+    access: 'member',
+    query: pageQuerySchema,
+    response: createPageSchema(transactionSchema),
+  },
+  'GET /card-transactions': {
+    summary: 'List the transactions of the caller’s card, newest first',
     access: 'member',
     query: pageQuerySchema,
     response: createPageSchema(transactionSchema),

@@ -29,7 +29,7 @@ export function validateLast4(text: string): Violation | null {
   return /^\d{4}$/.test(text) ? null : { code: 'card_last4_invalid' };
 }
 
-type CardState = { userId: string; frozenBy: CardParty | null; hasIssuer: boolean };
+type CardState = { userId: string; frozenBy: CardParty | null; hasIssuer: boolean; holderActive: boolean };
 
 /** The holder or an HR manager: nobody else can see a card. */
 type CardActor = { id: string; role: Role };
@@ -42,6 +42,8 @@ export function getCardParty(card: Pick<CardState, 'userId'>, actor: CardActor):
 export function validateCardAction(action: CardAction, card: CardState, actor: CardActor): Violation | null {
   if ((action === 'edit' || action === 'top_up') && actor.role !== 'hr') return { code: 'forbidden' };
   if (action !== 'edit' && !card.hasIssuer) return { code: 'card_issuer_missing' };
+  if ((action === 'top_up' || action === 'unfreeze') && !card.holderActive)
+    return { code: 'card_holder_deactivated' };
   const isLockedByHr = card.frozenBy === 'hr' && getCardParty(card, actor) === 'holder';
   return isLockedByHr && (action === 'freeze' || action === 'unfreeze')
     ? { code: 'card_frozen_by_hr' }

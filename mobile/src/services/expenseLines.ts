@@ -1,3 +1,4 @@
+import type { CardTransaction } from '@parvis/core/api/cards';
 import type { ExpenseLine, NewExpenseLine } from '@parvis/core/api/expenses';
 import { convertLine } from '@parvis/core/rules/expenses';
 import { limits } from '@parvis/core/rules/limits';
@@ -124,7 +125,16 @@ export function useLine(id: string | null): ItemQuery<ExpenseLine> {
   });
 }
 
+/** Returns the id of the transaction's line, even if that line is still in the outbox. */
+export function useLinkedLineId({ id, expenseLineId }: CardTransaction): string | null {
+  const unsentEntry = useOutboxEntries<LinePayload>(lineEntryKind).find(
+    ({ state, payload }) => state !== 'sent' && payload.fields.cardTransactionId === id,
+  );
+  return expenseLineId ?? unsentEntry?.id ?? null;
+}
+
 type LineCommands = {
+  linkLine: (id: string, cardTransactionId: string) => Promise<unknown>;
   saveLine: (id: string, payload: LinePayload, receipt: LocalFile | null) => Promise<void>;
   deleteLine: (line: LocalLine) => Promise<void>;
   /** Returns the id of the report that wraps the line. */
@@ -136,6 +146,8 @@ export function useLineCommands(): LineCommands {
   const write = useApiWriter(['expenses']);
   return {
     saveLine: (id, payload, file) => outbox.enqueueEntry({ id, kind: lineEntryKind, payload, file }),
+    linkLine: (id, cardTransactionId) =>
+      write('POST /expense-lines/:id/link', { params: { id }, body: { cardTransactionId } }),
     async deleteLine(line) {
       const isOnlyLocal = isUnsent(line) && line.entry?.payload.isNew;
       if (!isOnlyLocal) await write('DELETE /expense-lines/:id', { params: { id: line.id } });

@@ -36,6 +36,10 @@ export const cardCases: AccessCases = {
   'POST /cards/:id/freeze': createHolderCase,
   'POST /cards/:id/unfreeze': createHolderCase,
   'GET /cards/:id/transactions': createHolderCase,
+  'GET /card-transactions': async (team, server) => {
+    const card = await issueCard(server, team);
+    return { scope: 'privateList', caller: team.employee, marker: (await card.makeCharge(10_00)).id };
+  },
   'GET /card-transactions/:id': async (team, server) => {
     const card = await issueCard(server, team);
     return {

@@ -22,6 +22,9 @@ export function LinePills({ line }: { line: LocalLine }): ReactNode {
     <Row gap="xs" wrap>
       {line.entry && <LocalStatePill state={line.entry.state} />}
       {line.paidWith === 'card' && <Pill label={t('Company card')} tone="primary" />}
+      {line.paidWith === 'card' && line.matchingCharge && (
+        <Pill label={t('Card payment to link')} tone="warning" />
+      )}
       {line.flags.map((flag) => (
         <Pill key={flag} label={t(labelByLineFlag[flag])} tone="warning" />
       ))}

@@ -30,6 +30,11 @@ export const expenseScreens = {
     title: 'Expense',
     component: loadLazily(importArea, 'LineScreen'),
   },
+  CardTransaction: {
+    path: 'card-transactions/:id',
+    title: 'Card payment',
+    component: loadLazily(importArea, 'CardTransactionScreen'),
+  },
   ExpenseReport: {
     path: 'expense-reports/:id',
     title: 'Expense report',

@@ -11,6 +11,7 @@ import { useFormatters } from '../../lib/formatters';
 import { useFileDownloader } from '../../services/files';
 import { DetailHead } from '../../templates/DetailHead';
 import { ScrollPage } from '../../templates/ScrollPage';
+import { MatchingChargeOffer } from './LinkOffer';
 
 type Props = { line: ExpenseLine };
 
@@ -19,7 +20,7 @@ export function LineDetail({ line }: Props): ReactNode {
   const { company } = useProfile();
   const { formatMoney, formatNumber, formatPlainDate } = useFormatters();
   const downloadFile = useFileDownloader();
-  const { receiptUrl, rateSource, convertedCents } = line;
+  const { receiptUrl, rateSource, convertedCents, billedCents } = line;
   return (
     <ScrollPage
       actions={[
@@ -48,12 +49,16 @@ export function LineDetail({ line }: Props): ReactNode {
             />
           </>
         )}
+        {billedCents !== null && billedCents !== convertedCents && (
+          <DetailRow label={t('Billed to the card')} value={formatMoney(billedCents, company.currency)} />
+        )}
         {line.vatCents !== null && (
           <DetailRow label={t('VAT')} value={formatMoney(line.vatCents, line.currency)} />
         )}
         {line.note !== '' && <DetailRow label={t('Note')} value={line.note} />}
         {receiptUrl === null && <DetailRow label={t('Receipt')} value={t('None')} />}
       </DetailHead>
+      <MatchingChargeOffer line={line} />
       {receiptUrl !== null && <ReceiptPages source={{ url: receiptUrl, pageCount: line.receiptPageCount }} />}
     </ScrollPage>
   );

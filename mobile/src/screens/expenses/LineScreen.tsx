@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { QueryState } from '../../components/QueryState';
+import { createId } from '../../lib/ids';
 import { useLine, useLocalLines, useUnreportedLines } from '../../services/expenseLines';
 import { useReport } from '../../services/expenses';
 import { LineForm } from './form/LineForm';
 import { LineDetail } from './LineDetail';
 
 export function NewLineScreen({ reportId }: { reportId?: string }): ReactNode {
-  return <LineForm reportId={reportId} />;
+  const [id] = useState(createId);
+  return <LineForm id={id} reportId={reportId} />;
 }
 
 type Props = { id: string; reportId?: string };
@@ -25,7 +27,7 @@ export function LineScreen({ id, reportId }: Props): ReactNode {
     <QueryState query={{ ...lineQuery, data: localLine ?? lineQuery.data }}>
       {(line) =>
         line.editable ? (
-          <LineForm line={line} reportId={line.reportId ?? undefined} />
+          <LineForm key={id} id={id} line={line} reportId={line.reportId ?? undefined} />
         ) : (
           <LineDetail line={line} />
         )

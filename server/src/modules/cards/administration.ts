@@ -21,7 +21,6 @@ export async function topUpCard(
   const card = await lockCard(context, cardId);
   if (await isRepeatedCreate(context, 'cardLedgerEntries', 'createdBy', id)) return;
   assertValid(validateCardAction('top_up', card, actor));
-  if (!card.holderActive) throw new ApiError('card_holder_deactivated');
   if (card.balanceCents + amountCents > limits.amountCents)
     throw new ApiError(
       'card_balance_too_high',

@@ -6,7 +6,7 @@ import type { Routes } from '../../platform/http/routeTypes';
 import { createCard, topUpCard, updateCard } from './administration';
 import { findOwnCard, getCard, listCards } from './cardQueries';
 import { requestCardStatus, syncCardStatus } from './freezing';
-import { getTransaction, listTransactions } from './transactionQueries';
+import { getTransaction, listCardTransactions, listUserTransactions } from './transactionQueries';
 
 async function changeCardStatus(scope: UserScope, id: string, status: CardStatus): Promise<Card> {
   await scope.transact((context) => requestCardStatus(context, id, status));
@@ -33,6 +33,8 @@ export const cardRoutes: Routes<typeof cardEndpoints> = {
   'POST /cards/:id/unfreeze': {
     withScope: (scope, { params }) => changeCardStatus(scope, params.id, 'active'),
   },
-  'GET /cards/:id/transactions': (context, { params, query }) => listTransactions(context, params.id, query),
+  'GET /cards/:id/transactions': (context, { params, query }) =>
+    listCardTransactions(context, params.id, query),
+  'GET /card-transactions': (context, { query }) => listUserTransactions(context, context.actor.id, query),
   'GET /card-transactions/:id': (context, { params }) => getTransaction(context, params.id),
 };

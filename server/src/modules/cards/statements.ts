@@ -18,20 +18,26 @@ export type StatementRow = {
   originalCurrency?: string | null;
 };
 
+type StatementRowKey = Pick<StatementRow, 'cardId' | 'externalId'>;
+
+function serializeRowKey({ cardId, externalId }: StatementRowKey): string {
+  return `${cardId}:${externalId}`;
+}
+
 /** Returns, for each of `rows` in order, whether its card already has a transaction with its `externalId`. */
 export async function checkStatementRowsExist(
   { db }: Context,
-  rows: readonly Pick<StatementRow, 'cardId' | 'externalId'>[],
+  rows: readonly StatementRowKey[],
 ): Promise<boolean[]> {
-  const result = await sql<{ isRecorded: boolean }>`
-    select recorded.id is not null as is_recorded
-    from unnest(${rows.map((row) => row.cardId)}::uuid[], ${rows.map((row) => row.externalId)}::text[])
-      with ordinality as item(card_id, external_id, row_index)
-    left join lateral (
-      select id from card_transactions where card_id = item.card_id and external_id = item.external_id limit 1
-    ) as recorded on true
-    order by row_index`.execute(db);
-  return result.rows.map(({ isRecorded }) => isRecorded);
+  const cardIds = rows.map((row) => row.cardId);
+  // Unlike a join, `intersect` never becomes a nested loop when the table's statistics are stale.
+  const result = await sql<StatementRowKey>`
+    select card_id, external_id from card_transactions
+    where ${isAnyOf('cardId', [...new Set(cardIds)])}
+    intersect
+    select * from unnest(${cardIds}::uuid[], ${rows.map((row) => row.externalId)}::text[])`.execute(db);
+  const existingKeys = new Set(result.rows.map(serializeRowKey));
+  return rows.map((row) => existingKeys.has(serializeRowKey(row)));
 }
 
 type CardImportCounts = { cardId: string; rowCount: number; purchaseCount: number };

@@ -54,15 +54,26 @@ export async function getTransaction(context: UserContext, id: string): Promise<
   return toTransaction(context.actor, row);
 }
 
-export async function listTransactions(
+export async function listUserTransactions(
   context: UserContext,
-  cardId: string,
+  userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<CardTransaction>> {
-  assertCardVisible(context.actor, await getCardRow(context, cardId));
+  // Unlike a condition on the joined card, a subquery lets the index provide the order.
+  const cardId = context.db.selectFrom('cards').select('id').where('userId', '=', userId);
   const page = await fetchPage(selectTransactions(context).where('cardId', '=', cardId), pageQuery, {
     columns: ['cardTransactions.date', 'cardTransactions.at', 'cardTransactions.id'],
     direction: 'desc',
   });
   return mapPage(page, (row) => toTransaction(context.actor, row));
+}
+
+export async function listCardTransactions(
+  context: UserContext,
+  cardId: string,
+  pageQuery: PageQuery,
+): Promise<Page<CardTransaction>> {
+  const card = await getCardRow(context, cardId);
+  assertCardVisible(context.actor, card);
+  return listUserTransactions(context, card.userId, pageQuery);
 }

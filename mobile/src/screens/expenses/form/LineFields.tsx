@@ -2,6 +2,7 @@ import { parseAmount, validateAmount, validateOptionalAmount } from '@parvis/cor
 import {
   expenseCategories,
   type LineConversion,
+  paymentMethods,
   validateExpenseDate,
   validateLineLimit,
   validatePositiveAmount,
@@ -11,6 +12,7 @@ import { validatePlainDate } from '@parvis/core/rules/dates';
 import { limits } from '@parvis/core/rules/limits';
 import { currencies } from '@parvis/core/rules/money';
 import { validateLength, validateRequiredText } from '@parvis/core/rules/text';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,10 +25,17 @@ import { TextField } from '../../../components/fields/TextField';
 import { Column, Row } from '../../../components/Flex';
 import { Notice } from '../../../components/Notice';
 import { SectionCard } from '../../../components/SectionCard';
-import { appearanceByCategory, labelByLineFlag, labelByRateSource } from '../../../config/expenses';
+import { Text } from '../../../components/Text';
+import {
+  appearanceByCategory,
+  labelByLineFlag,
+  labelByPaymentMethod,
+  labelByRateSource,
+} from '../../../config/expenses';
 import { useCompanyToday, useProfile } from '../../../context/ProfileContext';
 import { useFormatters } from '../../../lib/formatters';
 import { useField } from '../../../lib/forms';
+import { useOwnCard } from '../../../services/cards';
 import type { LineValues } from './lineValues';
 
 const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, description: name }));
@@ -59,6 +68,7 @@ export function LineFields({ form, conversion }: Props): ReactNode {
   const { t } = useTranslation();
   const { company } = useProfile();
   const today = useCompanyToday();
+  const isCardholder = Boolean(useOwnCard().data?.card);
 
   const merchant = useField(form, 'merchant', (text) => validateRequiredText(text, limits.nameLength));
   const amount = useField(
@@ -79,6 +89,8 @@ export function LineFields({ form, conversion }: Props): ReactNode {
     (value) => validatePlainDate(value) ?? validateExpenseDate(value, today),
   );
   const category = useField(form, 'category');
+  const paidWith = useField(form, 'paidWith');
+  const isLinked = useField(form, 'cardTransactionId').value !== null;
   const vat = useField(form, 'vat', (text, values) =>
     validateOptionalAmount(text, values.currency, (cents) =>
       validateVat(cents, parseAmount(values.amount, values.currency).cents ?? Infinity),
@@ -97,21 +109,46 @@ export function LineFields({ form, conversion }: Props): ReactNode {
   return (
     <SectionCard>
       <TextField {...merchant} label={t('Merchant')} autoCapitalize="words" />
-      <Row align="flex-start">
-        <Column grow>
-          <AmountField {...amount} label={t('Amount')} />
-        </Column>
-        <View style={styles.currency}>
-          <SelectField {...currency} label={t('Currency')} options={currencyOptions} />
-        </View>
-      </Row>
+      {isLinked ? (
+        <TextField
+          {...amount}
+          readOnly
+          icon={Lock}
+          label={t('Amount')}
+          hint={t('Paid by company card, so it is not repaid to you.')}
+          trailing={
+            <View>
+              <Text color="mutedText">{currency.value}</Text>
+            </View>
+          }
+        />
+      ) : (
+        <Row align="flex-start">
+          <Column grow>
+            <AmountField {...amount} label={t('Amount')} />
+          </Column>
+          <View style={styles.currency}>
+            <SelectField {...currency} label={t('Currency')} options={currencyOptions} />
+          </View>
+        </Row>
+      )}
       <ConversionNotice conversion={conversion} currency={currency.value} />
-      {isForeign && (
+      {isForeign && !isLinked && (
         <AmountField
           {...charged}
           label={t('Amount charged')}
           currency={company.currency}
           hint={chargedHint}
+        />
+      )}
+      {(isCardholder || paidWith.value === 'card') && !isLinked && (
+        <ChoiceField
+          {...paidWith}
+          label={t('Paid with')}
+          hint={
+            paidWith.value === 'card' ? t('Paid by company card, so it is not repaid to you.') : undefined
+          }
+          options={paymentMethods.map((value) => ({ value, label: t(labelByPaymentMethod[value]) }))}
         />
       )}
       <DateField {...date} label={t('Date')} />

@@ -1,26 +1,35 @@
+import type { CardTransaction } from '@parvis/core/api/cards';
 import type { Violation } from '@parvis/core/messages/errors';
 import { validatePlainDate } from '@parvis/core/rules/dates';
 import { convertLine, validateLineSubmission } from '@parvis/core/rules/expenses';
 import type { CrossRate } from '@parvis/core/rules/money';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
+import { Notice } from '../../../components/Notice';
 import { SectionCard } from '../../../components/SectionCard';
 import { useCompanyToday, useProfile } from '../../../context/ProfileContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormatters } from '../../../lib/formatters';
 import { submitForm, useField } from '../../../lib/forms';
-import { createId } from '../../../lib/ids';
 import { useIsWide } from '../../../lib/layout';
 import { createViolationError } from '../../../lib/requestError';
 import { isUnsent, type LocalLine, useLineCommands } from '../../../services/expenseLines';
 import { useReferenceRate } from '../../../services/rates';
 import { FormPage } from '../../../templates/FormPage';
+import { MatchingChargeOffer, MatchingLineOffer } from '../LinkOffer';
 import { LineFields } from './LineFields';
-import { createEmptyValues, getReceiptFile, type LineValues, toLineFields, toLineValues } from './lineValues';
+import {
+  createEmptyValues,
+  getReceiptFile,
+  type LineValues,
+  toLineFields,
+  toLineValues,
+  toTransactionValues,
+} from './lineValues';
 import { ReceiptPane } from './ReceiptPane';
 import { ReceiptPicker } from './ReceiptPicker';
 
@@ -38,25 +47,47 @@ function useLineRate({ currency, date }: LineValues, line: LocalLine | undefined
   return savedRate ?? data?.referenceRate ?? null;
 }
 
-type Props = { line?: LocalLine; reportId?: string };
+function useInitialValues(line: LocalLine | undefined, transaction: CardTransaction | undefined): LineValues {
+  const { currency } = useProfile().company;
+  const { language } = useFormatters();
+  const today = useCompanyToday();
+  if (line) return toLineValues(line, currency, language);
+  return transaction
+    ? toTransactionValues(transaction, currency, language)
+    : createEmptyValues(currency, today);
+}
 
-export function LineForm({ line, reportId }: Props): ReactNode {
+/** Updates the fields that a card transaction sets, when it settles or is linked while the form is open. */
+function useChargeSync(
+  { resetField }: UseFormReturn<LineValues>,
+  { cardTransactionId, amount, currency, charged }: LineValues,
+): void {
+  useEffect(() => {
+    if (cardTransactionId === null) return;
+    resetField('cardTransactionId', { defaultValue: cardTransactionId });
+    resetField('paidWith', { defaultValue: 'card' });
+    resetField('amount', { defaultValue: amount });
+    resetField('currency', { defaultValue: currency });
+    resetField('charged', { defaultValue: charged });
+  }, [resetField, cardTransactionId, amount, currency, charged]);
+}
+
+/** Edits `line`, or else creates a line with `id`, prefilled from `transaction` if one is given. */
+type Props = { id: string; line?: LocalLine; transaction?: CardTransaction; reportId?: string };
+
+export function LineForm({ id, line, transaction, reportId }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const { company } = useProfile();
-  const today = useCompanyToday();
-  const { language, formatMoney } = useFormatters();
+  const { formatMoney, formatViolation } = useFormatters();
   const showToast = useToast();
   const isWide = useIsWide();
   const { saveLine, deleteLine, submitLine } = useLineCommands();
-  const [id] = useState(() => line?.id ?? createId());
   const wasSaved = useRef(line !== undefined);
 
-  const form = useForm({
-    defaultValues: line
-      ? toLineValues(line, company.currency, language)
-      : createEmptyValues(company.currency, today),
-  });
+  const initialValues = useInitialValues(line, transaction);
+  const form = useForm({ defaultValues: initialValues });
+  useChargeSync(form, initialValues);
   const receipt = useField(form, 'receipt');
   const values = useWatch({ control: form.control }) as LineValues;
   const fields = toLineFields(values, company.currency);
@@ -76,7 +107,7 @@ export function LineForm({ line, reportId }: Props): ReactNode {
   async function handleSave(): Promise<void> {
     await enqueueLine();
     showToast(t('Expense saved'));
-    if (line || reportId) navigation.goBack();
+    if (line || transaction || reportId) navigation.goBack();
     else navigation.popTo('Main', { screen: 'Expenses', params: { stage: 'drafts' } });
   }
 
@@ -112,6 +143,19 @@ export function LineForm({ line, reportId }: Props): ReactNode {
           !reportId && { label: t('Submit'), run: () => submitForm(form, handleSubmit) },
         ]}
       >
+        {line?.flags.includes('charge_reversed') && (
+          <Notice tone="danger" message={formatViolation({ code: 'line_charge_reversed' })} />
+        )}
+        {line?.flags.includes('matches_card_charge') && (
+          <Notice
+            tone="warning"
+            message={t(
+              'Your company card paid the same amount around this date. Your reviewers will see this too.',
+            )}
+          />
+        )}
+        {line && <MatchingChargeOffer line={line} />}
+        {transaction && <MatchingLineOffer transaction={transaction} />}
         {!receipt.value && (
           <SectionCard>
             <FieldFrame label={t('Receipt')} error={receipt.error} hint={receiptHint}>

@@ -1,5 +1,6 @@
+import type { CardTransaction } from '@parvis/core/api/cards';
 import { formatAmountInput, parseAmount } from '@parvis/core/rules/amounts';
-import type { ExpenseCategory } from '@parvis/core/rules/expenses';
+import type { ExpenseCategory, PaymentMethod } from '@parvis/core/rules/expenses';
 import type { Language } from '@parvis/core/rules/language';
 import type { LocalFile } from '../../../lib/localFile';
 import { getUnsentReceipt, type LinePayload, type LocalLine } from '../../../services/expenseLines';
@@ -17,6 +18,8 @@ export type LineValues = {
   category: ExpenseCategory;
   vat: string;
   note: string;
+  paidWith: PaymentMethod;
+  cardTransactionId: string | null;
 };
 
 export function createEmptyValues(currency: string, date: string): LineValues {
@@ -30,6 +33,24 @@ export function createEmptyValues(currency: string, date: string): LineValues {
     category: 'other',
     vat: '',
     note: '',
+    paidWith: 'own',
+    cardTransactionId: null,
+  };
+}
+
+export function toTransactionValues(
+  transaction: CardTransaction,
+  companyCurrency: string,
+  language: Language,
+): LineValues {
+  const { id, merchant, amountCents, currency, billedCents, date } = transaction;
+  return {
+    ...createEmptyValues(currency, date),
+    merchant,
+    amount: formatAmountInput(amountCents, currency, language),
+    charged: formatAmountInput(billedCents, companyCurrency, language),
+    paidWith: 'card',
+    cardTransactionId: id,
   };
 }
 
@@ -40,13 +61,16 @@ function getReceiptValue(line: LocalLine): ReceiptValue {
 }
 
 export function toLineValues(line: LocalLine, companyCurrency: string, language: Language): LineValues {
-  const { merchant, currency, date, category, note, vatCents, chargedCents } = line;
+  const { merchant, currency, date, category, note, vatCents, chargedCents, paidWith, cardTransactionId } =
+    line;
   return {
     merchant,
     currency,
     date,
     category,
     note,
+    paidWith,
+    cardTransactionId,
     receipt: getReceiptValue(line),
     amount: formatAmountInput(line.amountCents, currency, language),
     charged: chargedCents === null ? '' : formatAmountInput(chargedCents, companyCurrency, language),
@@ -61,13 +85,15 @@ export function getReceiptFile(receipt: ReceiptValue): LocalFile | null {
 type LineFields = LinePayload['fields'] & { chargedCents: number | null };
 
 export function toLineFields(values: LineValues, companyCurrency: string): LineFields {
-  const { receipt, merchant, currency, date, category, note } = values;
+  const { receipt, merchant, currency, date, category, note, paidWith, cardTransactionId } = values;
   return {
     merchant: merchant.trim(),
     currency,
     date,
     category,
     note,
+    paidWith,
+    cardTransactionId,
     amountCents: parseAmount(values.amount, currency).cents ?? 0,
     vatCents: parseAmount(values.vat, currency).cents,
     chargedCents: currency === companyCurrency ? null : parseAmount(values.charged, companyCurrency).cents,

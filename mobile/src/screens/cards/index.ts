@@ -1,0 +1,3 @@
+export { CardTableScreen } from './CardTableScreen';
+export { ManagedCardScreen } from './ManagedCardScreen';
+export { OwnCardScreen } from './OwnCardScreen';

@@ -1,0 +1,72 @@
+import type { CardMatch, CardTransaction } from '@parvis/core/api/cards';
+import type { ExpenseLine } from '@parvis/core/api/expenses';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../components/ActionBar';
+import { IconRow } from '../../components/IconRow';
+import { SectionCard } from '../../components/SectionCard';
+import { Text } from '../../components/Text';
+import { useToast } from '../../context/ToastContext';
+import { useFormatters } from '../../lib/formatters';
+import { useLineCommands } from '../../services/expenseLines';
+
+type Props = { title: string; match: CardMatch; lineId: string; cardTransactionId: string };
+
+function LinkOffer({ title, match, lineId, cardTransactionId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatPlainDate } = useFormatters();
+  const { linkLine } = useLineCommands();
+  const showToast = useToast();
+
+  async function handleLink(): Promise<void> {
+    await linkLine(lineId, cardTransactionId);
+    showToast(t('Expense linked to the card payment'));
+  }
+
+  return (
+    <SectionCard title={title}>
+      <IconRow
+        icon={Link}
+        title={match.merchant}
+        caption={`${formatPlainDate(match.date)} · ${formatMoney(match.amountCents, match.currency)}`}
+      />
+      <Text color="secondaryText">
+        {t('If it is the same purchase, link them. It then counts as paid by company card.')}
+      </Text>
+      <ActionBar actions={[{ label: t('Link them'), variant: 'secondary', run: handleLink }]} />
+    </SectionCard>
+  );
+}
+
+export function MatchingChargeOffer({ line: { id, matchingCharge } }: { line: ExpenseLine }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    matchingCharge && (
+      <LinkOffer
+        title={t('A card payment matches')}
+        match={matchingCharge}
+        lineId={id}
+        cardTransactionId={matchingCharge.id}
+      />
+    )
+  );
+}
+
+export function MatchingLineOffer({
+  transaction: { id, matchingLine },
+}: {
+  transaction: CardTransaction;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    matchingLine && (
+      <LinkOffer
+        title={t('One of your expenses matches')}
+        match={matchingLine}
+        lineId={matchingLine.id}
+        cardTransactionId={id}
+      />
+    )
+  );
+}
