@@ -1,0 +1,3 @@
+export { CarpoolScreen } from './CarpoolScreen';
+export { EditRideScreen, NewRideScreen } from './RideForm';
+export { RideScreen } from './RideScreen';
