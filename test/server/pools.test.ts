@@ -107,7 +107,7 @@ describe('retries', () => {
   test('the owner cannot confirm a payment that is pending at the provider', async () => {
     const { id } = await createPendingContribution();
     await expect(owner.call('POST /contributions/:id/confirm', { params: { id } })).rejects.toMatchObject({
-      status: 422,
+      status: 404,
     });
   });
 });

@@ -112,7 +112,7 @@ export function SvgMap(props: MapCanvasProps): ReactNode {
     .withTestId('map-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange }) => onCameraChange((current) => zoomCamera(current, Math.log2(scaleChange))));
-  const tap = Gesture.Tap().withTestId('map-tap').runOnJS(true).onStart(handleTap);
+  const tap = Gesture.Tap().withTestId('map-tap').runOnJS(true).onEnd(handleTap);
 
   // A modal is a separate native window, so the map brings its own gesture root.
   return (

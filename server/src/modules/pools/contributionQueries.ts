@@ -15,7 +15,7 @@ export type ContributionRow = Selectable<Tables['contributions']> & {
   userPhotoId: string | null;
 };
 
-/** A paid contribution is public. Any other is visible to its contributor, and to the organiser while pending. */
+/** A paid contribution is public. Any other is visible to its contributor, and to an organiser who must confirm it. */
 function selectVisibleContributions(
   { db }: Context,
   userId: string,
@@ -27,7 +27,7 @@ function selectVisibleContributions(
     .selectAll('contributions')
     .select(['pools.ownerId', 'users.name as userName', 'users.photoId as userPhotoId'])
     .where(sql<boolean>`(contributions.status = 'paid' or contributions.user_id = ${userId}
-      or (contributions.status = 'pending' and pools.owner_id = ${userId}))`);
+      or (contributions.status = 'pending' and contributions.method = 'direct' and pools.owner_id = ${userId}))`);
 }
 
 export function toContribution(row: ContributionRow, userId: string): Contribution {
