@@ -2,6 +2,7 @@ import type { StaffMember } from '@parvis/core/api/people';
 import type { StaffFilter } from '@parvis/core/rules/people';
 import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -133,7 +134,15 @@ export function PeopleScreen(): ReactNode {
             </Row>
           </>
         }
-        actions={[{ label: t('Add a person'), icon: Plus, run: () => setModal({}) }]}
+        actions={[
+          {
+            label: t('Import'),
+            icon: FileUp,
+            variant: 'secondary',
+            run: () => navigation.navigate('Import', { kind: 'people' }),
+          },
+          { label: t('Add a person'), icon: Plus, run: () => setModal({}) },
+        ]}
       />
       {modal && <PersonModal person={modal.person} onClose={() => setModal(null)} />}
     </>

@@ -1,7 +1,9 @@
 import type { Rate } from '@parvis/core/api/rates';
 import { addDays } from '@parvis/core/rules/dates';
 import { maxRateAgeDays } from '@parvis/core/rules/settings';
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +20,7 @@ import { TablePage } from '../../templates/TablePage';
 
 export function RatesScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { language, formatPlainDate } = useFormatters();
   const { deleteRate } = useRateCommands();
   const [currency, setCurrency] = useState<string>();
@@ -80,7 +83,15 @@ export function RatesScreen(): ReactNode {
           title: t('No rates yet'),
           message: t('Add a rate, or import the European Central Bank’s file.'),
         }}
-        actions={[{ label: t('Add a rate'), icon: Plus, run: () => setEditedRate({ currency }) }]}
+        actions={[
+          {
+            label: t('Import'),
+            icon: FileUp,
+            variant: 'secondary',
+            run: () => navigation.navigate('Import', { kind: 'rates' }),
+          },
+          { label: t('Add a rate'), icon: Plus, run: () => setEditedRate({ currency }) },
+        ]}
       />
       {editedRate && <RateModal initialRate={editedRate} onClose={() => setEditedRate(null)} />}
     </>

@@ -7,9 +7,10 @@ export async function forEachBatch<Item>(
   items: readonly Item[],
   handleBatch: (batch: Item[]) => Promise<unknown>,
   onProgress?: ProgressListener,
+  itemsPerBatch = batchSize,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
-    const batch = items.slice(startIndex, startIndex + batchSize);
+  for (let startIndex = 0; startIndex < items.length; startIndex += itemsPerBatch) {
+    const batch = items.slice(startIndex, startIndex + itemsPerBatch);
     await handleBatch(batch);
     onProgress?.((startIndex + batch.length) / items.length);
   }
