@@ -2,6 +2,7 @@ create function current_company_id() returns uuid language sql stable
   return nullif(current_setting('app.company_id', true), '')::uuid;
 
 -- The migrator forces row-level security on every table that enables it.
+-- The subquery hides the company from the planner, so a cached plan is not tuned to the smallest one.
 create procedure isolate_by_company(variadic table_names regclass[]) language plpgsql as $$
 declare
   table_name regclass;
@@ -10,7 +11,7 @@ begin
     execute format('alter table %s alter company_id set default current_company_id()', table_name);
     execute format('alter table %s enable row level security', table_name);
     execute format(
-      'create policy company_isolation on %s using (company_id = current_company_id())', table_name);
+      'create policy company_isolation on %s using (company_id = (select current_company_id()))', table_name);
   end loop;
 end $$;
 

@@ -13,7 +13,8 @@ test('every company table has the forced isolation policy', async () => {
      where relnamespace = 'public'::regnamespace and relkind = 'r' and not (
        relrowsecurity and relforcerowsecurity and exists (
          select from pg_policies
-         where tablename = relname and cmd = 'ALL' and qual = '(company_id = current_company_id())'))
+         where tablename = relname and cmd = 'ALL' and
+           qual = '(company_id = ( SELECT current_company_id() AS current_company_id))'))
      order by 1`,
   );
   expect(tablesWithoutPolicy.map(({ relname }) => relname)).toEqual([

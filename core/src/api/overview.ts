@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cardSummarySchema } from './cards';
 import type { Endpoints } from './endpoint';
 import { eventSummarySchema } from './events';
 import { postPageSchema } from './news';
@@ -6,8 +7,15 @@ import { surveySummarySchema } from './surveys';
 
 const homeSchema = z.object({
   counts: z
-    .object({ drafts: z.int(), inProgress: z.int(), toReview: z.int(), toPay: z.int() })
+    .object({
+      drafts: z.int(),
+      inProgress: z.int(),
+      toReview: z.int(),
+      toPay: z.int(),
+      loansToReview: z.int(),
+    })
     .describe('Each count stops at 100'),
+  card: cardSummarySchema.nullable(),
   feed: postPageSchema.describe('The first page of `GET /posts`, which continues from its cursor'),
   upcomingEvents: z.array(eventSummarySchema),
   openSurveys: z.array(surveySummarySchema).describe('Those that the caller has not answered'),

@@ -25,7 +25,8 @@ export type Topic =
   | 'surveys';
 
 export type ServerEvents = ChatServerEvents & {
-  'data:changed': (topics: Topic[]) => void;
+  /** Each client waits a random part of `maxDelayMs`, so a whole company does not refetch at once. */
+  'data:changed': (topics: Topic[], maxDelayMs?: number) => void;
   'import:progress': (progress: { importId: string; fraction: number }) => void;
   'notification:new': (notification: Notification) => void;
 };

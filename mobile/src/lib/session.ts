@@ -47,7 +47,9 @@ export function openSession({ token, user }: SignInResult, handlers: SessionHand
   );
 
   const refetchTopics = createTopicInvalidator(queryClient);
-  socket.on('data:changed', (topics) => void refetchTopics(topics));
+  socket.on('data:changed', (topics, maxDelayMs = 0) => {
+    setTimeout(() => void refetchTopics(topics), Math.random() * maxDelayMs);
+  });
   socket.on('notification:new', () => void refetchTopics(['notifications']));
   // Events are not replayed, so anything may have changed while the socket was closed.
   socket.on('connect', () => {

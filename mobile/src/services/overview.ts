@@ -35,7 +35,7 @@ export function useHome(): HomeState {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages,
-    meta: { topics: ['expenses', 'approvals', 'news', 'events', 'surveys'], offline: true },
+    meta: { topics: ['expenses', 'approvals', 'cards', 'news', 'events', 'surveys'], offline: true },
     gcTime: Infinity,
   });
 

@@ -3,6 +3,7 @@ import type { Routes } from '../platform/http/routeTypes';
 import type { Job } from '../platform/jobs';
 import { advanceRoutes } from './advances/routes';
 import { auditRoutes } from './audit/routes';
+import { credentialCleanupJob } from './auth/cleanup';
 import { authRoutes } from './auth/routes';
 import { benefitRoutes } from './benefits/routes';
 import { cardJobs } from './cards/jobs';
@@ -13,6 +14,7 @@ import { dealRoutes } from './deals/routes';
 import { eventRoutes } from './events/routes';
 import { expenseJobs } from './expenses/jobs';
 import { expenseRoutes } from './expenses/routes';
+import { fileCleanupJob } from './files/cleanup';
 import { fileRoutes } from './files/routes';
 import { importRoutes } from './imports/routes';
 import { insightRoutes } from './insights/routes';
@@ -78,4 +80,6 @@ export const jobs: Job[] = [
   ...receiptJobs,
   ...payoutJobs,
   ...expenseJobs,
+  credentialCleanupJob,
+  fileCleanupJob,
 ];

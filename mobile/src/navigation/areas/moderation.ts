@@ -1,3 +1,12 @@
-import type { ScreenDefinitions } from '../screenDefinition';
+import Flag from 'lucide-react-native/icons/flag';
+import { loadLazily, type ScreenDefinitions } from '../screenDefinition';
 
-export const moderationScreens = {} satisfies ScreenDefinitions;
+export const moderationScreens = {
+  Moderation: {
+    path: 'hr/moderation',
+    title: 'Moderation',
+    component: loadLazily(() => import('../../screens/moderation/ModerationScreen'), 'ModerationScreen'),
+    access: 'hr',
+    menu: { icon: Flag, order: 160 },
+  },
+} satisfies ScreenDefinitions;

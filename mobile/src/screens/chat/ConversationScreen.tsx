@@ -15,7 +15,7 @@ import { useHeaderAction } from '../../layout/headerOptions';
 import { useFormatters } from '../../lib/formatters';
 import { useChatCommands, useDirectConversation, useGroup } from '../../services/chat';
 import { useLocalMessages, useMessages, useReadMarker } from '../../services/chatMessages';
-import { useChatPrefetch, useOwnGroups } from '../../services/chatPrefetch';
+import { useOwnGroups } from '../../services/chatPrefetch';
 import { PageFooter, pageStyles } from '../../templates/PageFooter';
 import { Composer } from './composer/Composer';
 import { MessageList } from './messages/MessageList';
@@ -106,7 +106,6 @@ export function ConversationScreen({ id }: { id: string }): ReactNode {
   const query = useGroup(id);
   // The list's copy is kept on the device and follows live messages.
   const listedGroup = useOwnGroups().data?.find((group) => group.id === id);
-  useChatPrefetch();
   return (
     <QueryState query={{ ...query, data: listedGroup ?? query.data }}>
       {(group) => <Conversation group={group} />}

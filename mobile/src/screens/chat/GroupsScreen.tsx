@@ -16,7 +16,7 @@ import { useProfile } from '../../context/ProfileContext';
 import { useDebouncedValue } from '../../lib/debounce';
 import { NewGroupModal } from '../../modals/chat/NewGroupModal';
 import { useOpenGroups } from '../../services/chat';
-import { useChatPrefetch, useOwnGroups } from '../../services/chatPrefetch';
+import { useOwnGroups } from '../../services/chatPrefetch';
 import { ListPage } from '../../templates/ListPage';
 import { FailedMessages } from './FailedMessages';
 import { OpenGroupCard, OwnGroupCard } from './GroupCard';
@@ -41,7 +41,6 @@ export function GroupsScreen(): ReactNode {
   const isOwn = filter === 'own';
   const ownGroups = useOwnGroups(isOwn ? debouncedSearch : '');
   const openGroups = useOpenGroups(isOwn ? '' : debouncedSearch);
-  useChatPrefetch();
 
   function handleFilterChange(value: GroupFilter): void {
     setFilter(value);

@@ -4,16 +4,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Network from 'lucide-react-native/icons/network';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { DetailRow } from '../../components/DetailRow';
-import { Column } from '../../components/Flex';
 import { IconRow } from '../../components/IconRow';
 import { PersonRow } from '../../components/PersonRow';
-import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard, SectionTitle } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
-import { labelByRole } from '../../config/people';
+import { UserCard } from '../../components/UserCard';
 import { useProfile } from '../../context/ProfileContext';
 import { useUser } from '../../services/directory';
 import { useReportingLines } from '../../services/orgChart';
@@ -29,17 +24,7 @@ function ColleagueDetail({ user }: { user: User }): ReactNode {
   const reportsQuery = useReportingLines(id);
   const header = (
     <>
-      <SectionCard>
-        <Column gap="sm" align="center">
-          <Avatar person={user} size={88} />
-          <Text role="heading" aria-level={2} variant="heading" centered>
-            {user.name}
-          </Text>
-          <Pill label={t(labelByRole[user.role])} tone="primary" />
-        </Column>
-        <DetailRow label={t('Work e-mail')} value={user.email} />
-        {user.department !== '' && <DetailRow label={t('Department')} value={user.department} />}
-      </SectionCard>
+      <UserCard user={user} />
       {managerId !== null && managerName !== null && (
         <SectionCard title={t('Reports to')}>
           <IconRow

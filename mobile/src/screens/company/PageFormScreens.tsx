@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MarkdownText } from '../../components/company/MarkdownText';
+import { PageBody } from '../../components/company/PageBody';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { TextField } from '../../components/fields/TextField';
 import { Column, Row } from '../../components/Flex';
@@ -38,7 +38,7 @@ function PagePreview({ title, body }: Omit<PageValues, 'kind'>): ReactNode {
       {body.trim() === '' ? (
         <Text color="mutedText">{t('The preview appears here once you write some text.')}</Text>
       ) : (
-        <MarkdownText source={deferredBody} />
+        <PageBody source={deferredBody} />
       )}
     </SectionCard>
   );

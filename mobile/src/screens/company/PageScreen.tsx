@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MarkdownText } from '../../components/company/MarkdownText';
+import { PageBody } from '../../components/company/PageBody';
 import { Column } from '../../components/Flex';
 import { getVisibleData, QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
@@ -54,7 +54,7 @@ export function PageScreen({ id }: Props): ReactNode {
                 {t('Last edited on {{date}}', { date: formatInstant(updatedAt, 'd MMM yyyy') })}
               </Text>
             </Column>
-            <MarkdownText source={body} />
+            <PageBody source={body} />
           </SectionCard>
         </ScrollPage>
       )}

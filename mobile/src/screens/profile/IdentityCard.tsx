@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
-import { Avatar } from '../../components/Avatar';
 import { DetailRow } from '../../components/DetailRow';
-import { Column } from '../../components/Flex';
-import { Pill } from '../../components/Pill';
-import { SectionCard } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
-import { labelByRole } from '../../config/people';
+import { UserCard } from '../../components/UserCard';
 import { useProfile } from '../../context/ProfileContext';
 import { pickPhotos } from '../../lib/filePickers';
 import { useSession } from '../../lib/session';
@@ -25,16 +20,7 @@ export function IdentityCard(): ReactNode {
   }
 
   return (
-    <SectionCard>
-      <Column gap="sm" align="center">
-        <Avatar person={profile} size={88} />
-        <Text role="heading" aria-level={2} variant="heading" centered>
-          {profile.name}
-        </Text>
-        <Pill label={t(labelByRole[profile.role])} tone="primary" />
-      </Column>
-      <DetailRow label={t('Work e-mail')} value={profile.email} />
-      {profile.department !== '' && <DetailRow label={t('Department')} value={profile.department} />}
+    <UserCard user={profile}>
       <DetailRow label={t('Reports to')} value={profile.managerName ?? t('No manager')} />
       <ActionBar
         actions={[
@@ -54,6 +40,6 @@ export function IdentityCard(): ReactNode {
           },
         ]}
       />
-    </SectionCard>
+    </UserCard>
   );
 }

@@ -1,9 +1,10 @@
 import type { Home } from '@parvis/core/api/overview';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { UserContext } from '../../platform/context';
 import { countBounded } from '../../platform/database/expressions';
 import { getQueueCondition } from '../approvals/queues';
 import { selectApprovals } from '../approvals/records';
+import { findOwnCard } from '../cards/cardQueries';
 import { listUpcomingEvents } from '../events/queries';
 import { getOwnStageCondition } from '../expenses/reportQueries';
 import { listPosts } from '../news/postQueries';
@@ -20,18 +21,21 @@ function countWaitingItems(context: UserContext): Promise<Home['counts']> {
     .where('userId', '=', actor.id)
     .where('reportId', 'is', null);
   const drafts = reports.where(getOwnStageCondition(actor, 'drafts')).unionAll(unreportedLines);
-  const zero = sql.lit(0);
+  const advances = selectApprovals(context, 'advance_request').clearSelect().select('approvals.id');
+  const isReviewer = actor.role !== 'employee';
+  const isToReview = isReviewer ? getQueueCondition(actor, 'to_review') : null;
+  const isToPay = actor.role === 'hr' ? getQueueCondition(actor, 'to_pay') : null;
+
+  function countQueue(requests: typeof reports, condition: RawBuilder<boolean> | null): RawBuilder<number> {
+    return condition ? countBounded(requests.where(condition)) : sql.lit(0);
+  }
   return db
     .selectNoFrom([
       countBounded(drafts).as('drafts'),
       countBounded(reports.where(getOwnStageCondition(actor, 'in_progress'))).as('inProgress'),
-      (actor.role === 'employee'
-        ? zero
-        : countBounded(reports.where(getQueueCondition(actor, 'to_review')))
-      ).as('toReview'),
-      (actor.role === 'hr' ? countBounded(reports.where(getQueueCondition(actor, 'to_pay'))) : zero).as(
-        'toPay',
-      ),
+      countQueue(reports, isToReview).as('toReview'),
+      countQueue(reports, isToPay).as('toPay'),
+      countQueue(advances, isToReview).as('loansToReview'),
     ])
     .executeTakeFirstOrThrow();
 }
@@ -39,6 +43,7 @@ function countWaitingItems(context: UserContext): Promise<Home['counts']> {
 export async function getHome(context: UserContext): Promise<Home> {
   return {
     counts: await countWaitingItems(context),
+    card: await findOwnCard(context),
     feed: await listPosts(context, { status: 'published', limit: firstFeedPageSize }),
     upcomingEvents: await listUpcomingEvents(context),
     openSurveys: await listOpenSurveys(context),

@@ -64,6 +64,7 @@ export async function createPool(databaseUrl: string, maxConnections = 12): Prom
     idleTimeoutMillis: 10 * 60_000,
     max: maxConnections,
     keepAlive: true,
+    pipeline: true,
     types,
     options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1`,
   });

@@ -15,11 +15,30 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** Names each parameterized statement, so PostgreSQL parses and plans it once for each connection. */
+/**
+ * Names each statement, so PostgreSQL parses and plans it once for each connection, and
+ * sends BEGIN in the same packet as the transaction's first statement.
+ */
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
-  function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    return client.query({ text, values, name: values.length > 0 ? getStatementName(text) : undefined });
+  let isBeginDeferred = false;
+
+  async function runQuery(text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> {
+    if (text === 'begin') {
+      isBeginDeferred = true;
+      return { rows: [] };
+    }
+    // A migration holds several statements, which cannot be prepared.
+    const isPreparable = values.length > 0 || text.startsWith('select');
+    const query = { text, values, name: isPreparable ? getStatementName(text) : undefined };
+    if (!isBeginDeferred) return client.query(query);
+
+    isBeginDeferred = false;
+    client.connection.stream.cork();
+    const results = Promise.all([client.query('begin'), client.query(query)]);
+    client.connection.stream.uncork();
+    return (await results)[1];
   }
+
   // The cast drops the cursor overload of `query`, which only `stream()` uses.
   return { query: runQuery as unknown as PostgresPoolClient['query'], release: client.release.bind(client) };
 }

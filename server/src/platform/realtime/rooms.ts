@@ -7,16 +7,35 @@ export function getRoomName(context: Pick<Context, 'company'>, kind: string, id 
   return `${context.company.id}:${kind}:${id}`;
 }
 
+function listUserRooms(context: Context, userIds: readonly string[]): string[] {
+  return userIds.map((userId) => getRoomName(context, 'user', userId));
+}
+
+// Spreads the refetches that follow a company-wide change to about 200 a second on each node.
+const refetchDelayMsPerSocket = 5;
+
+export function publishCompanyChange(
+  context: Context,
+  topics: Topic[],
+  excludedUserIds: string[] = [],
+): void {
+  const { sockets } = context.services;
+  const audience = sockets
+    .to(getRoomName(context, 'company'))
+    .except(listUserRooms(context, excludedUserIds));
+  context.afterCommit(() =>
+    audience.emit('data:changed', topics, sockets.engine.clientsCount * refetchDelayMsPerSocket),
+  );
+}
+
 /** Tells the given users, or the whole company, to refetch `topics` once the transaction commits. */
 export function publishChange(
   context: Context,
   audience: readonly string[] | 'company',
   topics: Topic[],
 ): void {
-  const rooms =
-    audience === 'company'
-      ? [getRoomName(context, 'company')]
-      : audience.map((userId) => getRoomName(context, 'user', userId));
+  if (audience === 'company') return publishCompanyChange(context, topics);
+  const rooms = listUserRooms(context, audience);
   // Socket.IO treats an empty list of rooms as every socket.
   if (rooms.length === 0) return;
   context.afterCommit(() => context.services.sockets.to(rooms).emit('data:changed', topics));

@@ -68,7 +68,7 @@ const rules: RenderRules = {
 
 type Props = { source: string };
 
-export function MarkdownText({ source }: Props): ReactNode {
+export function PageBody({ source }: Props): ReactNode {
   return (
     <Markdown markdownit={parser} rules={rules} style={useStyles()}>
       {source}
