@@ -1,14 +1,12 @@
-import type { EndpointResponse } from '@parvis/core/api/contract';
 import type { ImportOptions, ImportQuery, ImportResult } from '@parvis/core/api/imports';
 import type { ServerEvents, Topic } from '@parvis/core/api/socket';
 import type { ImportKind } from '@parvis/core/rules/imports';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDebouncedValue } from '../lib/debounce';
 import { createId } from '../lib/ids';
 import type { LocalFile } from '../lib/localFile';
 import { useSession } from '../lib/session';
-import { type ItemQuery, type ListQuery, useApiList, useApiWriter } from './apiHooks';
+import { type ItemQuery, useApiWriter } from './apiHooks';
 
 /** What HR chose on the preview. */
 export type ImportChoices = Omit<ImportOptions, 'preview' | 'importId'>;
@@ -69,9 +67,4 @@ export function useImportRunner(): {
   }
 
   return { progress, runImport };
-}
-
-export function useStatementCardSearch(search: string): ListQuery<EndpointResponse<'GET /cards/:id'>> {
-  const q = useDebouncedValue(search.trim());
-  return useApiList('GET /cards', { query: { q } }, { topics: ['cards'], keepPrevious: true });
 }

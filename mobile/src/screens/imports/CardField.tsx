@@ -6,14 +6,14 @@ import { SearchBox } from '../../components/fields/SearchBox';
 import { PersonRow } from '../../components/PersonRow';
 import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
-import { useStatementCardSearch } from '../../services/imports';
+import { useCardSearch } from '../../services/cards';
 
 type DialogProps = { onPick: (cardId: string, cardName: string) => void; onClose: () => void };
 
 function CardDialog({ onPick, onClose }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useStatementCardSearch(search);
+  const query = useCardSearch(search);
   return (
     <Dialog title={t('Card')} onClose={onClose}>
       <SearchBox label={t('Search')} value={search} onChange={setSearch} />
