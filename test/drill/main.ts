@@ -8,10 +8,12 @@ import { createMailWorkload, createSignOutWorkload } from './workloads/accounts'
 import { createCardWorkload } from './workloads/cards';
 import { createChatWorkload } from './workloads/chat';
 import { createExpenseWorkload } from './workloads/expenses';
+import { createPayoutWorkload } from './workloads/payouts';
 import { createPoolWorkload } from './workloads/pools';
 
 const workloadFactories = {
   reports: createExpenseWorkload,
+  payouts: createPayoutWorkload,
   charges: createCardWorkload,
   contributions: createPoolWorkload,
   messages: createChatWorkload,

@@ -6,6 +6,7 @@ import {
   approveAdvance,
   createApprovedAdvance,
   createPaidAdvance,
+  deferInstalment,
   getAdvance,
   payAdvance,
   repayInstalment,
@@ -18,10 +19,6 @@ const server = await startSuiteServer();
 
 // Already 1 January 2027 in the company's time zone.
 beforeEach(() => server.clock.setTime('2026-12-31T23:30:00Z'));
-
-function deferInstalment(hr, { id, dueMonth }) {
-  return hr.call('POST /instalments/:id/defer', { params: { id }, body: { dueMonth } });
-}
 
 function listIds(records) {
   return records.map(({ id }) => id);

@@ -38,6 +38,10 @@ export function repayInstalment(hr: UserClient, { id }: { id: string }) {
   return hr.call('POST /instalments/:id/repay', { params: { id } });
 }
 
+export function deferInstalment(hr: UserClient, { id, dueMonth }: { id: string; dueMonth: string }) {
+  return hr.call('POST /instalments/:id/defer', { params: { id }, body: { dueMonth } });
+}
+
 export async function createApprovedAdvance({ employee, manager, hr }: Parties, overrides = {}) {
   return approveAdvance(hr, await approveAdvance(manager, await submitAdvance(employee, overrides)));
 }

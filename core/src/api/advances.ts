@@ -45,6 +45,7 @@ const instalmentSchema = z.object({
   dueMonth: monthSchema,
   originalDueMonth: monthSchema.describe('Differs from dueMonth once the instalment is deferred'),
   recoveredAt: instantSchema.nullable(),
+  payoutRunId: idSchema.nullable().describe('The open payout run that deducts it'),
   actions: z.array(z.enum(instalmentActions)),
 });
 export type Instalment = z.output<typeof instalmentSchema>;

@@ -77,13 +77,18 @@ export function getDeferredMonth(lastDueMonth: string, today: string): string {
   return addMonths(lastDueMonth > currentMonth ? lastDueMonth : currentMonth, 1);
 }
 
-type InstalmentState = { userId: string; hasOtherHr: boolean; recoveredAt: string | null };
+type InstalmentState = {
+  userId: string;
+  hasOtherHr: boolean;
+  recoveredAt: string | null;
+  payoutRunId: string | null;
+};
 
 /** An HR manager may act on their own debt only when no other HR manager could. */
 export function listInstalmentActions(
   instalment: InstalmentState,
   viewer: { id: string; role: Role },
 ): InstalmentAction[] {
-  if (viewer.role !== 'hr' || instalment.recoveredAt !== null) return [];
+  if (viewer.role !== 'hr' || instalment.recoveredAt !== null || instalment.payoutRunId) return [];
   return viewer.id === instalment.userId && instalment.hasOtherHr ? [] : ['repay', 'defer'];
 }

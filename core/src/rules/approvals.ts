@@ -37,7 +37,7 @@ export const approvalFlags = ['own_manager_changed', 'own_salary_changed'] as co
 export type ApprovalFlag = (typeof approvalFlags)[number];
 
 /** `nobody` means that the owner has neither an active manager nor another HR manager. */
-export const pendingParties = ['manager', 'hr', 'payment', 'nobody'] as const;
+export const pendingParties = ['manager', 'hr', 'payment', 'payout_run', 'nobody'] as const;
 export type PendingParty = (typeof pendingParties)[number];
 
 export const queueNames = ['to_review', 'to_pay', 'with_managers', 'history'] as const;
@@ -53,6 +53,8 @@ export type ApprovalState = {
   activeManagerId: string | null;
   /** Whether an active HR manager other than the owner exists. */
   hasOtherHr: boolean;
+  /** The open payout run that has reserved the request, and alone can pay it. */
+  payoutRunId: string | null;
 };
 
 type Viewer = { id: string; role: Role };
@@ -71,7 +73,7 @@ export function isInReview(status: ApprovalStatus): boolean {
 }
 
 export function getPendingParty(state: ApprovalState): PendingParty | null {
-  if (state.status === 'approved') return 'payment';
+  if (state.status === 'approved') return state.payoutRunId ? 'payout_run' : 'payment';
   if (!isInReview(state.status)) return null;
   if (state.status === 'submitted' && state.activeManagerId) return 'manager';
   if (state.hasOtherHr) return 'hr';
@@ -92,7 +94,7 @@ export function listApprovalActions(state: ApprovalState, viewer: Viewer): Appro
     actions.push('edit', 'delete', 'submit');
   if (isOwner && state.status === 'submitted') actions.push('withdraw');
   if (canDecide(state, viewer)) actions.push('approve', 'reject');
-  if (viewer.role === 'hr' && state.status === 'approved') actions.push('pay');
+  if (viewer.role === 'hr' && getPendingParty(state) === 'payment') actions.push('pay');
   return actions;
 }
 

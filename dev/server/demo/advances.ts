@@ -1,9 +1,9 @@
 import type { AdvanceRequest, NewAdvanceRequest } from '@parvis/core/api/advances';
 import type { UserClient } from '../httpClient';
-import { type Demo, getDateInDays, setDaysAgo } from './people';
+import { type Demo, setDaysAgo } from './people';
 
 /** Submits a request `daysAgo` and has each of `reviewers` approve it some hours later. */
-async function submitAdvance(
+export async function submitAdvance(
   demo: Demo,
   owner: UserClient,
   daysAgo: number,
@@ -22,27 +22,16 @@ async function submitAdvance(
   return request;
 }
 
-/** Pays the request out and repays the instalments of past months. */
-async function payAdvance({ server, people: { hr } }: Demo, request: AdvanceRequest): Promise<void> {
-  const { instalments } = await hr.call('POST /advance-requests/:id/pay', { params: { id: request.id } });
-  const currentMonth = getDateInDays(0).slice(0, 7);
-  for (const { id, dueMonth } of instalments.filter((instalment) => instalment.dueMonth < currentMonth)) {
-    server.clock.setTime(`${dueMonth}-28T09:00:00Z`);
-    await hr.call('POST /instalments/:id/repay', { params: { id } });
-  }
-}
-
 export async function seedAdvances(demo: Demo): Promise<void> {
   const { employee, manager, hr, salesperson, assembler, glassblower, workshopLead } = demo.people;
-  await payAdvance(
-    demo,
-    await submitAdvance(demo, employee, 110, [manager, hr], {
-      type: 'loan',
-      amountCents: 2000_00,
-      months: 9,
-      reason: 'Deposit for a flat in the Croix-Rousse.',
-    }),
-  );
+  // The payout runs that are seeded next deduct its past instalments.
+  const loan = await submitAdvance(demo, employee, 110, [manager, hr], {
+    type: 'loan',
+    amountCents: 2000_00,
+    months: 9,
+    reason: 'Deposit for a flat in the Croix-Rousse.',
+  });
+  await hr.call('POST /advance-requests/:id/pay', { params: { id: loan.id } });
   await submitAdvance(demo, glassblower, 5, [workshopLead, hr], {
     type: 'advance',
     amountCents: 400_00,

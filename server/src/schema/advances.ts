@@ -11,5 +11,6 @@ export type AdvanceTables = {
     dueMonth: string;
     originalDueMonth: string;
     recoveredAt: Instant | null;
+    payoutRunId: string | null;
   };
 };

@@ -20,6 +20,7 @@ export type ApprovalTables = {
     rejectReason: string | null;
     submittedAt: Instant | null;
     updatedAt: Instant;
+    payoutRunId: string | null;
   };
   approvalSteps: {
     approvalId: string;

@@ -80,6 +80,11 @@ function InstalmentRow({ request, instalment }: InstalmentProps): ReactNode {
             {t('Deferred from {{month}}', { month: formatMonth(originalDueMonth) })}
           </Text>
         )}
+        {instalment.payoutRunId !== null && (
+          <Text variant="caption" color="primaryText">
+            {t('Being deducted from pay')}
+          </Text>
+        )}
         {recoveredAt !== null && (
           <Text variant="caption" color="mutedText">
             {t('Repaid on {{date}}', { date: formatInstant(recoveredAt, 'd MMM yyyy') })}

@@ -26,6 +26,7 @@ const labelByPendingParty: Record<PendingParty, TranslationKey> = {
   manager: 'Waiting for {{name}}',
   hr: 'Waiting for HR',
   payment: 'Waiting for payment',
+  payout_run: 'In a payout run',
   nobody: 'Waiting for a reviewer',
 };
 

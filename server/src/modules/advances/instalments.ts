@@ -88,6 +88,7 @@ async function lockInstalment(
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirstOrThrow(createNotFoundError);
+  if (instalment.payoutRunId) throw new ApiError('payout_item_reserved');
   const { userId, hasOtherHr } = await getApprovalRow(context, 'advance_request', instalment.requestId);
   if (!listInstalmentActions({ ...instalment, userId, hasOtherHr }, context.actor).includes(action))
     throw new ApiError(instalment.recoveredAt ? 'instalment_already_repaid' : 'instalment_own');

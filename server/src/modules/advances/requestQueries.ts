@@ -54,7 +54,7 @@ function toAdvanceSummary({ actor, company }: UserContext, row: AdvanceRow): Adv
 async function listInstalments({ db, actor }: UserContext, request: AdvanceRow): Promise<Instalment[]> {
   const instalments = await db
     .selectFrom('instalments')
-    .select(['id', 'amountCents', 'dueMonth', 'originalDueMonth', 'recoveredAt'])
+    .select(['id', 'amountCents', 'dueMonth', 'originalDueMonth', 'recoveredAt', 'payoutRunId'])
     .where('requestId', '=', request.id)
     .orderBy('dueMonth')
     .execute();

@@ -30,7 +30,7 @@ function getHrCondition(actor: Actor, queue: QueueName): RawBuilder<boolean> {
     case 'with_managers':
       return sql`${isDecidable} and ${awaitsOtherManager}`;
     case 'to_pay':
-      return sql`approvals.status = 'approved'`;
+      return sql`approvals.status = 'approved' and approvals.payout_run_id is null`;
     case 'history':
       return isDecided;
   }

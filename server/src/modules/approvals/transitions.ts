@@ -80,11 +80,10 @@ export async function lockForPayment(
     .execute();
   if (rows.length < new Set(ids).size) throw createNotFoundError();
   for (const row of rows) assertApprovalVisible(actor, row);
-  const unpayableIds = rows
-    .filter((row) => !listApprovalActions(row, actor).includes('pay'))
-    .map(({ id }) => id);
-  if (unpayableIds.length > 0) throw new ApiError('request_not_payable', {}, { ids: unpayableIds });
-  return rows;
+  const unpayableRows = rows.filter((row) => !listApprovalActions(row, actor).includes('pay'));
+  if (unpayableRows.length === 0) return rows;
+  const code = unpayableRows.every((row) => row.payoutRunId) ? 'payout_item_reserved' : 'request_not_payable';
+  throw new ApiError(code, {}, { ids: unpayableRows.map(({ id }) => id) });
 }
 
 export function listPendingReviewerIds(row: ApprovalRow, hrUserIds: string[]): string[] {
