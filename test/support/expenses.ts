@@ -14,8 +14,20 @@ export function createLine(owner: UserClient, overrides = {}) {
   return owner.call('POST /expense-lines', { body: { ...lineFields, ...overrides } });
 }
 
-export async function uploadPhoto(owner: UserClient) {
-  return owner.uploadFile(await drawReceiptPhoto(lineFields));
+export async function uploadPhoto(owner: UserClient, overrides = {}) {
+  return owner.uploadFile(await drawReceiptPhoto({ ...lineFields, ...overrides }));
+}
+
+export function createUnfiledReceipt(owner: UserClient, receiptId: string, id?: string) {
+  return owner.call('POST /unfiled-receipts', { body: { id, receiptId } });
+}
+
+export function updateLine(owner: UserClient, { id }: { id: string }, body: object) {
+  return owner.call('PATCH /expense-lines/:id', { params: { id }, body });
+}
+
+export async function listLines(owner: UserClient) {
+  return (await owner.call('GET /expense-lines')).items;
 }
 
 export async function createDraftReport(owner: UserClient, lineOverrides = [{}]) {

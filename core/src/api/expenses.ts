@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { expenseCategories, lineFlags, paymentMethods, rateSources, reportStages } from '../rules/expenses';
+import {
+  expenseCategories,
+  lineFlags,
+  paymentMethods,
+  rateSources,
+  readableFields,
+  reportStages,
+} from '../rules/expenses';
 import { limits } from '../rules/limits';
+import { maxTripLabelLength, validateDistance } from '../rules/mileage';
 import {
   approvalSchema,
   approvalStepSchema,
@@ -13,8 +21,10 @@ import type { Endpoints } from './endpoint';
 import { fileQuerySchema } from './files';
 import { crossRateSchema } from './rates';
 import {
+  applyRule,
   centsSchema,
   createPageSchema,
+  createRequiredTextSchema,
   createTextSchema,
   currencySchema,
   idSchema,
@@ -23,6 +33,13 @@ import {
   pageQuerySchema,
   plainDateSchema,
 } from './schemas';
+import { unfiledReceiptEndpoints } from './unfiledReceipts';
+
+const tripSchema = z.object({
+  origin: createRequiredTextSchema(maxTripLabelLength),
+  destination: createRequiredTextSchema(maxTripLabelLength),
+  distanceKm: z.string().superRefine(applyRule(validateDistance)).describe('A decimal string, such as 42.5'),
+});
 
 const lineFieldsSchema = z.object({
   date: plainDateSchema,
@@ -35,6 +52,7 @@ const lineFieldsSchema = z.object({
   vatCents: centsSchema.nullish(),
   chargedCents: centsSchema.min(1).nullish().describe('What a foreign line cost in the company’s currency'),
   paidWith: z.enum(paymentMethods).optional(),
+  trip: tripSchema.optional().describe('For mileage. It sets the merchant, amounts, currency and category'),
 });
 
 const newLineSchema = lineFieldsSchema.extend({
@@ -72,6 +90,12 @@ const lineSchema = z.object({
   matchingCharge: cardMatchSchema
     .nullable()
     .describe('For the owner, a card transaction that this line can be linked to'),
+  trip: tripSchema
+    .extend({ rate: z.string().describe('Per kilometre, as of the line’s creation') })
+    .nullable(),
+  readFields: z
+    .array(z.enum(readableFields))
+    .describe('Read from the receipt, and not saved by the owner since'),
   flags: z.array(z.enum(lineFlags)),
   editable: z.boolean(),
 });
@@ -88,6 +112,7 @@ export type ExpenseReportSummary = z.output<typeof reportSummarySchema>;
 
 const queuedReportSchema = reportSummarySchema.extend({
   receiptUrls: z.array(z.string()).describe('The first four receipts'),
+  lineFlags: z.array(z.enum(lineFlags)).describe('The distinct flags of the report’s lines'),
 });
 export type QueuedExpenseReport = z.output<typeof queuedReportSchema>;
 
@@ -107,7 +132,23 @@ export type NewExpenseReport = z.output<typeof newReportSchema>;
 const reportChangesSchema = reportFieldsSchema.partial();
 export type ExpenseReportChanges = z.output<typeof reportChangesSchema>;
 
+const reportVersionSchema = approveBodySchema.extend({ id: idSchema });
+export type ReportVersion = z.output<typeof reportVersionSchema>;
+
+const batchApprovalResultSchema = z.object({
+  approvedIds: z.array(idSchema),
+  skipped: z.array(z.object({ id: idSchema, code: z.string(), message: z.string() })),
+});
+export type BatchApprovalResult = z.output<typeof batchApprovalResultSchema>;
+
 export const expenseEndpoints = {
+  ...unfiledReceiptEndpoints,
+  'GET /expense-lines/category': {
+    summary: 'Get the category last chosen for a merchant, ignoring colleagues’ drafts',
+    access: 'member',
+    query: z.object({ merchant: nameSchema }),
+    response: z.object({ category: z.enum(expenseCategories).nullable() }),
+  },
   'GET /expense-lines': {
     summary: 'List the caller’s lines, newest first',
     access: 'member',
@@ -193,6 +234,12 @@ export const expenseEndpoints = {
     access: 'reviewer',
     body: approveBodySchema,
     response: reportSchema,
+  },
+  'POST /expense-reports/approve': {
+    summary: 'Approve each report’s current step, skipping those that are flagged or have changed',
+    access: 'reviewer',
+    body: z.object({ reports: z.array(reportVersionSchema).min(1).max(limits.pageSize) }),
+    response: batchApprovalResultSchema,
   },
   'POST /expense-reports/:id/reject': {
     summary: 'Reject a report with a reason',

@@ -1,4 +1,5 @@
 import type { ErrorCatalog, NotificationCatalog, Translations } from './format';
+import { reminderNotifications } from './reminders';
 
 export const expenseErrors = {
   receipt_required: { en: 'Receipt required', fr: 'Justificatif requis' },
@@ -31,6 +32,26 @@ export const expenseErrors = {
     en: 'The card payment was reversed. Delete this expense',
     fr: 'Le paiement par carte a été annulé. Supprimez cette dépense',
   },
+  line_not_mileage: {
+    en: 'A purchase cannot be changed into mileage',
+    fr: 'Un achat ne peut pas devenir une indemnité kilométrique',
+  },
+  mileage_rate_not_set: {
+    en: 'HR has not set a mileage rate yet',
+    fr: 'Les RH n’ont pas encore défini de taux kilométrique',
+  },
+  mileage_distance_invalid: {
+    en: 'Enter 0.1 to 9999.9 km, with one decimal at most',
+    fr: 'Saisissez de 0,1 à 9999,9 km, avec une décimale au plus',
+  },
+  mileage_not_linkable: {
+    en: 'Mileage cannot be linked to a card payment',
+    fr: 'Une indemnité kilométrique ne peut pas être associée à un paiement par carte',
+  },
+  report_flagged: {
+    en: 'This report is flagged. Review it on its own',
+    fr: 'Cette note de frais est signalée. Examinez-la séparément',
+  },
   report_empty: {
     en: 'A report needs at least one expense',
     fr: 'Une note de frais doit contenir au moins une dépense',
@@ -42,6 +63,7 @@ export const expenseErrors = {
 } satisfies ErrorCatalog;
 
 export const expenseNotifications = {
+  ...reminderNotifications,
   expense_report_to_review: {
     needsAction: true,
     en: 'An expense report from {{ownerName}} is waiting for your review',

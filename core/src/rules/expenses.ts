@@ -1,10 +1,18 @@
 import type { Violation } from '../messages/errors';
+import type { ApprovalFlag } from './approvals';
 import { addDays } from './dates';
 import type { CompanyLimits } from './limits';
+import type { Trip } from './mileage';
 import { calculateDisplayRate, convertCents, type CrossRate, formatDecimal } from './money';
 
 export const expenseCategories = ['travel', 'meal', 'lodging', 'fuel', 'other'] as const;
 export type ExpenseCategory = (typeof expenseCategories)[number];
+
+export const defaultCategory: ExpenseCategory = 'other';
+
+/** The fields of a line that can be read from its receipt. */
+export const readableFields = ['merchant', 'amountCents', 'currency', 'date', 'vatCents'] as const;
+export type ReadableField = (typeof readableFields)[number];
 
 export const paymentMethods = ['own', 'card'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
@@ -13,6 +21,8 @@ export const rateSources = ['card', 'charged', 'reference'] as const;
 export type RateSource = (typeof rateSources)[number];
 
 export const lineFlags = [
+  'duplicate_receipt',
+  'duplicate_expense',
   'unusual_rate',
   'unverified_rate',
   'matches_card_charge',
@@ -96,13 +106,24 @@ export function validateVat(vatCents: number | null, amountCents: number): Viola
   return vatCents !== null && vatCents >= amountCents ? { code: 'vat_too_high' } : null;
 }
 
-type SubmittedLine = { convertedCents: number | null; hasReceipt: boolean; flags?: LineFlag[] };
+/** A flagged report is approved only on its own, never in a batch. */
+export function isFlaggedReport(report: { flags: ApprovalFlag[]; lineFlags: LineFlag[] }): boolean {
+  return report.flags.length > 0 || report.lineFlags.length > 0;
+}
+
+/** The `trip` of a mileage line stands as its receipt. */
+type SubmittedLine = {
+  convertedCents: number | null;
+  hasReceipt: boolean;
+  flags?: LineFlag[];
+  trip?: Trip | null;
+};
 
 export function validateLineSubmission(line: SubmittedLine, policy: ExpensePolicy): Violation | null {
   if (line.flags?.includes('charge_reversed')) return { code: 'line_charge_reversed' };
   if (line.convertedCents === null)
     return { code: 'charged_amount_required', params: { currency: policy.currency } };
-  if (!line.hasReceipt && line.convertedCents > policy.receiptThresholdCents)
+  if (!line.hasReceipt && !line.trip && line.convertedCents > policy.receiptThresholdCents)
     return { code: 'receipt_required' };
   return validateLineLimit(line.convertedCents, policy);
 }

@@ -16,6 +16,8 @@ export const appearanceByCategory: Record<ExpenseCategory, { label: TranslationK
 };
 
 export const labelByLineFlag: Record<LineFlag, TranslationKey> = {
+  duplicate_receipt: 'Receipt used twice',
+  duplicate_expense: 'Possible duplicate',
   unusual_rate: 'Unusual rate',
   unverified_rate: 'No rate to check against',
   matches_card_charge: 'Matches a company card payment',

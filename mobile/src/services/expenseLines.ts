@@ -19,8 +19,9 @@ export type LinePayload = {
   isNew: boolean;
   /** `fields` may differ from what the server holds. */
   isEdited: boolean;
-  /** Only for display until the server answers. */
+  /** These two are only for display until the server answers. */
   referenceRate: CrossRate | null;
+  mileageRate?: string;
 };
 
 /** A line as the device sees it: the server's copy, with any unsent change applied. */
@@ -53,7 +54,7 @@ export function applyLineEntry(
   savedLine: ExpenseLine | undefined,
   companyCurrency: string,
 ): LocalLine {
-  const { referenceRate, fields } = entry.payload;
+  const { referenceRate, mileageRate, fields } = entry.payload;
   const amounts = {
     ...fields,
     referenceRate,
@@ -68,6 +69,8 @@ export function applyLineEntry(
     ...amounts,
     ...convertLine(amounts, companyCurrency),
     ...removedReceipt,
+    trip: fields.trip && mileageRate ? { ...fields.trip, rate: mileageRate } : null,
+    readFields: [],
     id: entry.id,
     entry,
   };

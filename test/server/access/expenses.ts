@@ -4,9 +4,11 @@ import {
   createDraftReport,
   createLine,
   createSubmittedReport,
+  createUnfiledReceipt,
   lineFields,
   uploadPhoto,
 } from '../../support/expenses';
+import { uploadBlankPhoto } from '../../support/receipts';
 import type { Team } from '../../support/testServer';
 import type { AccessCases } from './accessCase';
 
@@ -34,6 +36,26 @@ async function createReviewCase({ employee, manager }: Team, decision?: object) 
 }
 
 export const expenseCases: AccessCases = {
+  'POST /unfiled-receipts': async ({ employee }) => ({
+    scope: 'privateRecord',
+    caller: employee,
+    body: { receiptId: await uploadBlankPhoto(employee) },
+  }),
+  'GET /unfiled-receipts': async ({ employee }) => ({
+    scope: 'privateList',
+    caller: employee,
+    marker: (await createUnfiledReceipt(employee, await uploadBlankPhoto(employee))).id,
+  }),
+  'DELETE /unfiled-receipts/:id': async ({ employee }) => ({
+    scope: 'privateRecord',
+    caller: employee,
+    params: await createUnfiledReceipt(employee, await uploadBlankPhoto(employee)),
+  }),
+
+  'GET /expense-lines/category': async ({ employee }) => {
+    const { merchant, category } = await createLine(employee);
+    return { scope: 'privateList', caller: employee, query: { merchant }, marker: category };
+  },
   'GET /expense-lines': async ({ employee }) => ({
     scope: 'privateList',
     caller: employee,
@@ -84,6 +106,15 @@ export const expenseCases: AccessCases = {
     caller: team.employee,
   }),
   'POST /expense-reports/:id/approve': (team) => createReviewCase(team, {}),
+  'POST /expense-reports/approve': async ({ employee, manager }) => {
+    const { id, version } = await createSubmittedReport(employee);
+    return {
+      scope: 'privateList',
+      caller: manager,
+      body: { reports: [{ id, version }] },
+      marker: `"approvedIds":["${id}"]`,
+    };
+  },
   'POST /expense-reports/:id/reject': (team) => createReviewCase(team, { reason: 'Wrong date' }),
   'POST /expense-reports/:id/reimburse': async (team) => ({
     scope: 'privateRecord',

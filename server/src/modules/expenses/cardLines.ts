@@ -37,7 +37,7 @@ export async function claimCharge(context: UserContext, cardTransactionId: strin
   const transaction = await getTransactionRow(context, cardTransactionId);
   if (transaction.userId !== context.actor.id) throw createNotFoundError();
   assertValid(validateTransactionLink(transaction));
-  await dismissNotifications(context, cardTransactionId, ['card_payment']);
+  await dismissNotifications(context, cardTransactionId, ['card_payment', 'card_expense_overdue']);
   return toChargeFields(context, transaction);
 }
 
@@ -85,6 +85,7 @@ export async function linkLine(context: UserContext, id: string, cardTransaction
   if (line.userId !== context.actor.id) throw new ApiError('forbidden');
   if (line.cardTransactionId === cardTransactionId) return;
   if (line.cardTransactionId) throw new ApiError('line_already_linked');
+  if (line.mileageRate) throw new ApiError('mileage_not_linkable');
   await claimCharge(context, cardTransactionId);
 
   if (!isDraftLine(line)) {

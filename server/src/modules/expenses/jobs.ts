@@ -1,3 +1,6 @@
 import type { Job } from '../../platform/jobs';
+import { reviewerReminderJob } from '../approvals/reminders';
+import { cardholderReminderJob } from '../cards/reminders';
+import { receiptFilingJob } from './filing';
 
-export const expenseJobs: Job[] = [];
+export const expenseJobs: Job[] = [receiptFilingJob, reviewerReminderJob, cardholderReminderJob];

@@ -6,12 +6,15 @@ import type { LineFlag } from '@parvis/core/rules/expenses';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor, Context, UserContext } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/errors';
 import type { Tables } from '../../schema/tables';
 import { getApprovalRow } from '../approvals/records';
 import { type MatchingCharge, matchingCharge } from '../cards/matching';
 import { getFileUrl } from '../files/downloads';
+import { toTrip } from './mileage';
+import { duplicateFlag } from './similarLines';
 
 export type LinkedCharge = Pick<
   Tables['cardTransactions'],
@@ -23,6 +26,7 @@ export type LineRow = Selectable<Tables['expenseLines']> & {
   reportStatus: ApprovalStatus | null;
   charge: LinkedCharge | null;
   matchingCharge: MatchingCharge | null;
+  duplicateFlag: LineFlag | null;
 };
 
 function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines', LineRow> {
@@ -46,7 +50,8 @@ function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines'
           .select(['kind', 'status', 'charge.amountCents', 'charge.currency', 'billedCents'])
           .whereRef('charge.id', '=', 'expenseLines.cardTransactionId'),
       ).as('charge'),
-      matchingCharge.as('matchingCharge'),
+      eb.case().when('mileageRate', 'is', null).then(matchingCharge).end().as('matchingCharge'),
+      duplicateFlag.as('duplicateFlag'),
     ]);
 }
 
@@ -65,7 +70,7 @@ function getCardFlag(row: LineRow): LineFlag | null {
 }
 
 export function listLineFlags(row: LineRow): LineFlag[] {
-  return [row.rateFlag, getCardFlag(row)].filter((flag) => flag !== null);
+  return [row.duplicateFlag, row.rateFlag, getCardFlag(row)].filter((flag) => flag !== null);
 }
 
 export function toLine(actor: Actor, row: LineRow): ExpenseLine {
@@ -77,6 +82,7 @@ export function toLine(actor: Actor, row: LineRow): ExpenseLine {
     receiptPageCount: row.receiptPageCount ?? 0,
     billedCents: row.charge && (isCharge(row.charge) ? row.charge.billedCents : 0),
     matchingCharge: canLink && !row.matchingCharge?.isLinked ? row.matchingCharge : null,
+    trip: toTrip(row),
     flags: listLineFlags(row),
     editable: isOwner && isDraftLine(row),
   };
@@ -108,6 +114,19 @@ export async function listOwnLines(
 
 export function findLinkedLineRow(context: Context, cardTransactionId: string): Promise<LineRow | undefined> {
   return selectLines(context).where('cardTransactionId', '=', cardTransactionId).executeTakeFirst();
+}
+
+export async function getLineFlagsByReportId(
+  context: Context,
+  reportIds: string[],
+): Promise<Map<string, LineFlag[]>> {
+  const rows = await selectLines(context).where(isAnyOf('reportId', reportIds)).execute();
+  return new Map(
+    reportIds.map((id) => {
+      const flags = rows.filter(({ reportId }) => reportId === id).flatMap(listLineFlags);
+      return [id, [...new Set(flags)]];
+    }),
+  );
 }
 
 export function listReportLineRows(context: Context, reportId: string): Promise<LineRow[]> {

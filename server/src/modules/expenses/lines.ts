@@ -8,15 +8,18 @@ import {
   validatePositiveAmount,
   validateVat,
 } from '@parvis/core/rules/expenses';
+import { foldText } from '@parvis/core/rules/text';
 import { getCompanyToday, type UserContext } from '../../platform/context';
 import { isRepeatedCreate } from '../../platform/database/locks';
 import { ApiError, assertValid } from '../../platform/errors';
+import type { TripColumns } from '../../schema/expenses';
 import { beginApprovalEdit } from '../approvals/submissions';
 import { assertAttachable } from '../files/uploads';
 import { findReferenceRate } from '../rates/rates';
 import { claimCharge } from './cardLines';
 import { beginDraftChange, refreshDraftReport } from './drafts';
 import { getLine, getLineRow, type LineRow } from './lineQueries';
+import { toMileageColumns, toTrip } from './mileage';
 import { reportSubject } from './subject';
 
 type PricedFields = Pick<
@@ -63,29 +66,52 @@ async function beginLineEdit(context: UserContext, id: string): Promise<LineRow>
   return line;
 }
 
+/** A line replaces the unfiled receipt that has its id. */
+async function deleteReplacedReceipt({ db, actor }: UserContext, id: string): Promise<void> {
+  const receipt = await db
+    .deleteFrom('unfiledReceipts')
+    .where('id', '=', id)
+    .returning('userId')
+    .executeTakeFirst();
+  if (receipt && receipt.userId !== actor.id) throw new ApiError('id_conflict');
+}
+
 export async function createLine(
   context: UserContext,
-  { id = randomUUID(), ...fields }: NewExpenseLine,
+  { id = randomUUID(), trip, ...fields }: NewExpenseLine,
 ): Promise<ExpenseLine> {
   await beginDraftChange(context);
   if (await isRepeatedCreate(context, 'expenseLines', 'userId', id)) return getLine(context, id);
 
+  if (trip && fields.cardTransactionId) throw new ApiError('mileage_not_linkable');
+  const mileageColumns = trip ? toMileageColumns(context, trip, context.company.mileageRate) : null;
   const chargeFields = fields.cardTransactionId ? await claimCharge(context, fields.cardTransactionId) : null;
-  const line = { ...lineDefaults, ...fields, ...chargeFields };
+  const line = { ...lineDefaults, ...fields, ...chargeFields, ...mileageColumns };
   const pricing = await priceLine(context, line);
   if (line.receiptId) await assertReceiptAttachable(context, line.receiptId);
   if (line.reportId) await beginApprovalEdit(context, reportSubject, line.reportId);
 
+  await deleteReplacedReceipt(context, id);
   await context.db
     .insertInto('expenseLines')
-    .values({ ...line, ...pricing, id, userId: context.actor.id })
+    .values({ ...line, ...pricing, id, userId: context.actor.id, merchantKey: foldText(line.merchant) })
     .execute();
   if (line.reportId) await refreshDraftReport(context, line.reportId);
   return getLine(context, id);
 }
 
-/** Overrides instead of rejecting, since an edit made offline may carry the amount from before a settlement. */
-function keepChargeFields(savedLine: LineRow, changes: ExpenseLineChanges): ExpenseLineChanges {
+/**
+ * Sets the fields that follow from the line's trip or card charge. Overrides instead of rejecting,
+ * since an edit made offline may carry the amount from before a settlement.
+ */
+function applyDerivedFields(
+  context: UserContext,
+  savedLine: LineRow,
+  { trip, ...changes }: ExpenseLineChanges,
+): Omit<ExpenseLineChanges, 'trip'> & Partial<TripColumns> {
+  const savedTrip = toTrip(savedLine);
+  if (savedTrip) return { ...changes, ...toMileageColumns(context, trip ?? savedTrip, savedTrip.rate) };
+  if (trip) throw new ApiError('line_not_mileage');
   const { cardTransactionId, amountCents, currency, chargedCents, paidWith } = savedLine;
   return cardTransactionId ? { ...changes, amountCents, currency, chargedCents, paidWith } : changes;
 }
@@ -96,7 +122,7 @@ export async function updateLine(
   requestedChanges: ExpenseLineChanges,
 ): Promise<ExpenseLine> {
   const savedLine = await beginLineEdit(context, id);
-  const changes = keepChargeFields(savedLine, requestedChanges);
+  const changes = applyDerivedFields(context, savedLine, requestedChanges);
   const { amountCents, currency } = { ...savedLine, ...changes };
   // A charged amount describes one amount in one currency, so it does not outlive them.
   const isSameAmount = amountCents === savedLine.amountCents && currency === savedLine.currency;
@@ -106,7 +132,7 @@ export async function updateLine(
 
   await context.db
     .updateTable('expenseLines')
-    .set({ ...changes, ...pricing })
+    .set({ ...changes, ...pricing, merchantKey: foldText(line.merchant), readFields: [] })
     .where('id', '=', id)
     .execute();
   if (line.reportId) await refreshDraftReport(context, line.reportId);

@@ -21,7 +21,7 @@ import {
   selectApprovals,
   toApproval,
 } from '../approvals/records';
-import { getReceiptUrl, listReportLineRows, toLine } from './lineQueries';
+import { getLineFlagsByReportId, getReceiptUrl, listReportLineRows, toLine } from './lineQueries';
 
 type ReportRow = ApprovalRow & Selectable<Tables['expenseReports']>;
 
@@ -102,8 +102,14 @@ export async function listQueuedReports(
       ).as('receiptLines'),
     )
     .where(getQueueCondition(context.actor, queue));
-  return mapPage(await fetchPage(query, pageQuery, getQueueOrder(queue)), (row) => ({
+  const page = await fetchPage(query, pageQuery, getQueueOrder(queue));
+  const lineFlagsByReportId = await getLineFlagsByReportId(
+    context,
+    page.items.map(({ id }) => id),
+  );
+  return mapPage(page, (row) => ({
     ...toReportSummary(context, row),
+    lineFlags: lineFlagsByReportId.get(row.id) ?? [],
     receiptUrls: row.receiptLines.flatMap((line) => getReceiptUrl(line) ?? []),
   }));
 }

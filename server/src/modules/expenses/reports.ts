@@ -18,6 +18,7 @@ import { lockForAction } from '../approvals/transitions';
 import { syncReportLines } from './cardLines';
 import { assertReportSize, beginDraftChange, lockDrafts, refreshDraftReport } from './drafts';
 import { listLineFlags, listReportLineRows } from './lineQueries';
+import { toTrip } from './mileage';
 import { reportSubject } from './subject';
 
 async function detachLines({ db }: UserContext, reportId: string): Promise<void> {
@@ -87,7 +88,7 @@ async function assertLinesSubmittable(context: UserContext, reportId: string): P
   const failures = lines.flatMap((line) => {
     const { id, convertedCents, receiptId } = line;
     const violation = validateLineSubmission(
-      { convertedCents, hasReceipt: receiptId !== null, flags: listLineFlags(line) },
+      { convertedCents, hasReceipt: receiptId !== null, flags: listLineFlags(line), trip: toTrip(line) },
       context.company,
     );
     return violation ? [{ id, violation }] : [];

@@ -2,6 +2,7 @@ import type { expenseEndpoints } from '@parvis/core/api/expenses';
 import type { Routes } from '../../platform/http/routeTypes';
 import { approveRequest, markRequestPaid } from '../approvals/decisions';
 import { downloadFile } from '../files/downloads';
+import { approveUnflaggedReports } from './batchApproval';
 import { linkLine } from './cardLines';
 import { getLine, getLineRow, listOwnLines } from './lineQueries';
 import { createLine, deleteLine, updateLine } from './lines';
@@ -15,9 +16,18 @@ import {
   updateReport,
   withdrawReport,
 } from './reports';
+import { findMerchantCategory } from './similarLines';
 import { reportSubject } from './subject';
+import { createUnfiledReceipt, deleteUnfiledReceipt, listUnfiledReceipts } from './unfiledReceipts';
 
 export const expenseRoutes: Routes<typeof expenseEndpoints> = {
+  'POST /unfiled-receipts': (context, { body }) => createUnfiledReceipt(context, body),
+  'GET /unfiled-receipts': (context, { query }) => listUnfiledReceipts(context, query),
+  'DELETE /unfiled-receipts/:id': (context, { params }) => deleteUnfiledReceipt(context, params.id),
+
+  'GET /expense-lines/category': async (context, { query }) => ({
+    category: await findMerchantCategory(context, context.actor.id, query.merchant),
+  }),
   'GET /expense-lines': (context, { query }) => listOwnLines(context, query),
   'POST /expense-lines': (context, { body }) => createLine(context, body),
   'GET /expense-lines/:id': (context, { params }) => getLine(context, params.id),
@@ -54,6 +64,9 @@ export const expenseRoutes: Routes<typeof expenseEndpoints> = {
   'POST /expense-reports/:id/approve': async (context, { params, body }) => {
     await approveRequest(context, reportSubject, params.id, body.version);
     return getReport(context, params.id);
+  },
+  'POST /expense-reports/approve': {
+    withScope: (scope, { body }) => approveUnflaggedReports(scope, body.reports),
   },
   'POST /expense-reports/:id/reject': async (context, { params, body }) => {
     await rejectReport(context, params.id, body);
