@@ -13,16 +13,20 @@ export type ReceiptContent = {
   vatCents?: number;
 };
 
+function formatAmount(cents: number, currency: string): string {
+  return `${currency} ${formatDecimal(cents, currency)}`;
+}
+
 function listAmountRows({ amountCents, currency, vatCents }: ReceiptContent): [string, string][] {
-  const totalRow: [string, string] = ['TOTAL', `${formatDecimal(amountCents, currency)} ${currency}`];
-  return vatCents ? [totalRow, ['VAT included', formatDecimal(vatCents, currency)]] : [totalRow];
+  const totalRow: [string, string] = ['TOTAL', formatAmount(amountCents, currency)];
+  return vatCents ? [totalRow, ['VAT included', formatAmount(vatCents, currency)]] : [totalRow];
 }
 
 export function drawReceiptPhoto(content: ReceiptContent): Promise<Buffer> {
   const { merchant, date, amountCents, currency, item = 'Purchase' } = content;
   const rows: [string, string][] = [
     ['Date', date],
-    [item, formatDecimal(amountCents, currency)],
+    [item, formatAmount(amountCents, currency)],
     ...listAmountRows(content),
   ];
   const rowMarkup = rows.map(([label, value], index) => {

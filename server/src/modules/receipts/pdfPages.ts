@@ -40,7 +40,6 @@ function joinRuns(row: TextRun[]): TextLine {
       .trim()
       .split(/\s+/)
       .map((text) => ({ text, confidence: 100 })),
-    height: Math.max(...row.map(({ height }) => height)),
   };
 }
 

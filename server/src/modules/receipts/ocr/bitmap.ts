@@ -1,5 +1,6 @@
 import { limits } from '@parvis/core/rules/limits';
 import sharp, { type Sharp } from 'sharp';
+import { getQuantile } from './quantile';
 
 /** One byte a pixel, row by row; 0 is black. */
 export type Bitmap = { pixels: Uint8Array; width: number; height: number };
@@ -58,17 +59,51 @@ function poolBrightestPixels({ pixels, width, height }: Bitmap, blockSize: numbe
   return { pixels: blocks, width: columnCount, height: rowCount };
 }
 
-/** Divides each pixel by the brightness around it, which turns shadows and the table under the paper white. */
-export async function flattenBackground(bitmap: Bitmap, blockSize: number): Promise<Bitmap> {
+/** Replaces each pixel with `select` of the 3 × 3 pixels around it. */
+function filterNeighborhoods(
+  { pixels, width, height }: Bitmap,
+  select: (...levels: number[]) => number,
+): Bitmap {
+  const filteredRows = pixels.map((_level, index) => {
+    const x = index % width;
+    return select(...pixels.subarray(x > 0 ? index - 1 : index, x < width - 1 ? index + 2 : index + 1));
+  });
+  return {
+    pixels: filteredRows.map((level, index) =>
+      select(filteredRows[index - width] ?? level, level, filteredRows[index + width] ?? level),
+    ),
+    width,
+    height,
+  };
+}
+
+/** Returns `bitmap` without the marks that are thinner than `maxStrokeWidth`. */
+async function estimateBackground(
+  bitmap: Bitmap,
+  maxStrokeWidth: number,
+): Promise<{ background: Bitmap; paperLevel: number }> {
+  const blockSize = Math.ceil(maxStrokeWidth / 3);
+  // Pooling and a dilation remove the ink, and two erosions move the edges of the paper back.
+  const dilatedBlocks = filterNeighborhoods(poolBrightestPixels(bitmap, blockSize), Math.max);
+  const blocks = filterNeighborhoods(filterNeighborhoods(dilatedBlocks, Math.min), Math.min);
+  const image = toImage(blocks)
+    .resize({ width: blocks.width * blockSize, height: blocks.height * blockSize, kernel: 'linear' })
+    .extract({ left: 0, top: 0, width: bitmap.width, height: bitmap.height });
+  return { background: await toBitmap(image), paperLevel: getQuantile(blocks.pixels, 0.95) };
+}
+
+/** Turns the paper, its shadows and the table under it white. Keeps marks thinner than `maxStrokeWidth`. */
+export async function flattenBackground(bitmap: Bitmap, maxStrokeWidth: number): Promise<Bitmap> {
   const { width, height } = bitmap;
-  const blocks = poolBrightestPixels(bitmap, Math.ceil(blockSize));
-  const background = await toBitmap(toImage(blocks).resize({ width, height, fit: 'fill', kernel: 'linear' }));
+  const { background, paperLevel } = await estimateBackground(bitmap, maxStrokeWidth);
+  // Dividing by a dark table would amplify its noise into ink.
+  const minDivisor = Math.max(1, paperLevel / 2);
+
   const pixels = new Uint8Array(width * height);
   for (let index = 0; index < pixels.length; index += 1) {
-    pixels[index] = Math.min(
-      white,
-      (white * ((bitmap.pixels[index] ?? 0) + 1)) / ((background.pixels[index] ?? 0) + 1),
-    );
+    const backgroundLevel = background.pixels[index] ?? 0;
+    const contrast = Math.max(0, backgroundLevel - (bitmap.pixels[index] ?? 0));
+    pixels[index] = white - (white * contrast) / Math.max(backgroundLevel, minDivisor);
   }
   return { pixels, width, height };
 }

@@ -1,16 +1,13 @@
 import type { Region } from 'sharp';
 import type { Bitmap } from './bitmap';
 import type { Glyph } from './glyphs';
+import { getQuantile } from './quantile';
 
 /** `skewDegrees` is the clockwise angle of the lines of text. */
 export type Layout = { region: Region; glyphHeight: number; skewDegrees: number };
 
 const maxSkewDegrees = 30;
 const skewStepDegrees = 0.25;
-
-function getQuantile(values: number[], fraction: number): number {
-  return values.toSorted((first, second) => first - second)[Math.round((values.length - 1) * fraction)] ?? 0;
-}
 
 /** Projects the glyphs onto rows at an angle. The score is highest when the rows follow the lines of text. */
 function scoreAlignment(glyphs: Glyph[], degrees: number, rowHeight: number): number {

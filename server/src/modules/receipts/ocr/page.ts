@@ -4,7 +4,8 @@ import { type Layout, measureLayout } from './layout';
 
 export type Page = Layout & { bitmap: Bitmap };
 
-export type RenderOptions = { glyphHeight: number; blurSigma?: number; widthFactor?: number };
+/** Blurring joins the dots of thermal print, and widening makes its condensed type easier to read. */
+export type RenderOptions = { glyphHeight: number; blurSigma: number; widthFactor: number };
 
 const minGlyphCount = 10;
 
@@ -12,8 +13,8 @@ const minGlyphCount = 10;
 export async function analyzePage(bytes: Uint8Array): Promise<Page | null> {
   const bitmap = await decodeBitmap(bytes);
   const smoothedBitmap = await toBitmap(toImage(bitmap).blur(0.8));
-  const blockSize = Math.max(8, Math.min(bitmap.width, bitmap.height) / 60);
-  const glyphs = findGlyphs(await flattenBackground(smoothedBitmap, blockSize));
+  const maxStrokeWidth = Math.max(15, Math.min(bitmap.width, bitmap.height) / 50);
+  const glyphs = findGlyphs(await flattenBackground(smoothedBitmap, maxStrokeWidth));
   return glyphs.length < minGlyphCount ? null : { bitmap, ...measureLayout(glyphs, bitmap) };
 }
 
@@ -24,13 +25,13 @@ export async function renderTextRegion(page: Page, options: RenderOptions): Prom
     toImage(page.bitmap)
       .extract(page.region)
       .resize({ ...size, fit: 'fill' })
-      .blur(options.blurSigma ?? false),
+      .blur(options.blurSigma),
   );
-  const flatBitmap = await flattenBackground(scaledBitmap, options.glyphHeight / 2);
+  const flatBitmap = await flattenBackground(scaledBitmap, options.glyphHeight);
   const levelBitmap = await toBitmap(toImage(flatBitmap).rotate(-page.skewDegrees, { background: 'white' }));
   return toImage(levelBitmap)
     .resize({
-      width: Math.ceil(levelBitmap.width * (options.widthFactor ?? 1)),
+      width: Math.ceil(levelBitmap.width * options.widthFactor),
       height: levelBitmap.height,
       fit: 'fill',
     })

@@ -3,37 +3,43 @@ import { dirname } from 'node:path';
 import Tesseract from 'tesseract.js';
 import type { TextLine } from '../extraction/lines';
 
+export type RecognitionOptions = { segmentation: 'block' | 'column' };
+
+// Both modes keep a label and its amount on the same line.
+const modeBySegmentation = { block: Tesseract.PSM.SINGLE_BLOCK, column: Tesseract.PSM.SINGLE_COLUMN };
+
+// The French model is the fastest, and reads amounts and dates in any language as well as the larger ones.
 const modelPath = createRequire(import.meta.url).resolve(
-  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  '@tesseract.js-data/fra/4.0.0_best_int/fra.traineddata.gz',
 );
 
-let enginePromise: Promise<Tesseract.Worker> | undefined;
+let engine: Tesseract.Worker | undefined;
 
 async function createEngine(): Promise<Tesseract.Worker> {
   // By default tesseract.js downloads the model and caches it in the working directory.
-  const engine = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
+  const worker = await Tesseract.createWorker('fra', Tesseract.OEM.LSTM_ONLY, {
     langPath: dirname(modelPath),
     cacheMethod: 'none',
   });
-  await engine.setParameters({
-    // One block keeps a label and its amount on the same line.
-    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK,
+  await worker.setParameters({
+    // With the default of 1.3, Tesseract drops lines of double height, which often hold the total.
+    textord_excess_blobsize: '2.5',
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
     debug_file: '/dev/null',
   });
-  return engine;
+  return worker;
 }
 
-export async function recognizeLines(image: Buffer): Promise<TextLine[]> {
-  enginePromise ??= createEngine();
-  const engine = await enginePromise;
+export async function recognizeLines(
+  image: Buffer,
+  { segmentation }: RecognitionOptions,
+): Promise<TextLine[]> {
+  engine ??= await createEngine();
+  await engine.setParameters({ tessedit_pageseg_mode: modeBySegmentation[segmentation] });
   const { data } = await engine.recognize(image, {}, { text: false, blocks: true });
   return (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs)
     .flatMap(({ lines }) => lines)
-    .map(({ words, bbox }) => ({
-      words: words.map(({ text, confidence }) => ({ text, confidence })),
-      height: bbox.y1 - bbox.y0,
-    }));
+    .map(({ words }) => ({ words: words.map(({ text, confidence }) => ({ text, confidence })) }));
 }

@@ -1,0 +1,2 @@
+// A worker that exits before it accepts a task.
+process.exit(1);
