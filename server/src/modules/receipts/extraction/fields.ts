@@ -20,11 +20,9 @@ const maxWordLength = 100;
 
 /** Bounds the work on a long PDF. Its header is at the start and its totals are at the end. */
 function limitLines(lines: TextLine[]): TextLine[] {
-  return lines
-    .toSpliced(maxLineCount / 2, Math.max(0, lines.length - maxLineCount))
-    .map(({ words }) => ({
-      words: words.slice(-maxWordCount).map((word) => ({ ...word, text: word.text.slice(-maxWordLength) })),
-    }));
+  return lines.toSpliced(maxLineCount / 2, Math.max(0, lines.length - maxLineCount)).map(({ words }) => ({
+    words: words.slice(-maxWordCount).map((word) => ({ ...word, text: word.text.slice(-maxWordLength) })),
+  }));
 }
 
 function findAmountFormat(lines: Line[], currency: string | null, companyCurrency: string): AmountFormat {
