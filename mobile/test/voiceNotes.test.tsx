@@ -43,13 +43,19 @@ async function recordVoiceNote(durationMillis: number) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  audio.getRecordingPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  audio.getRecordingPermissionsAsync.mockResolvedValue({ status: 'undetermined', canAskAgain: true });
 });
 
 test('the voice button is hidden when the microphone was denied earlier', async () => {
-  audio.getRecordingPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  audio.getRecordingPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
   await openConversation();
   expect(screen.queryByRole('button', { name: recordLabel })).toBeNull();
+});
+
+test('the voice button is shown after a one-time permission has expired', async () => {
+  audio.getRecordingPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  await openConversation();
+  expect(screen.getByRole('button', { name: recordLabel })).toBeOnTheScreen();
 });
 
 test('the voice button is hidden once the permission prompt is denied', async () => {

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../lib/connectivity';
+import { runAfterModalDismissal } from '../lib/modalDismissal';
 import { useTaskRunner } from '../lib/taskRunner';
 import { sizes, space } from '../theme';
 import { Button, type ButtonVariant } from './Button';
@@ -37,8 +38,12 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
   const visibleActions = actions.filter((action) => action !== false);
 
   function runAction(action: Action): void {
-    setActionToConfirm(null);
     runTask(action.label, action.run);
+  }
+
+  function handleConfirm(action: Action): void {
+    setActionToConfirm(null);
+    runAfterModalDismissal(() => runAction(action));
   }
 
   function isBlockedOffline(action: Action): boolean {
@@ -72,7 +77,7 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
           {...actionToConfirm.confirmation}
           confirmLabel={actionToConfirm.label}
           variant={actionToConfirm.variant}
-          onConfirm={() => runAction(actionToConfirm)}
+          onConfirm={() => handleConfirm(actionToConfirm)}
           onCancel={() => setActionToConfirm(null)}
         />
       )}

@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string>({
       <ScrollView
         horizontal
         role="tablist"
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.segments}
       >

@@ -1,5 +1,5 @@
 import type { EndpointKey, EndpointRequest, EndpointResponse } from '@parvis/core/api/contract';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponseHeaders } from 'axios';
 import { apiUrl, requestTimeoutMs, transferTimeoutMs } from '../config/api';
 import { getLanguage } from '../i18n';
 import { probeServer } from './connectivity';
@@ -52,6 +52,12 @@ async function buildRequest(
   };
 }
 
+/** axios applies `responseType` to error responses too, so their JSON body arrives as bytes. */
+function decodeErrorBody(bytes: ArrayBuffer, headers: AxiosResponseHeaders, status = 0): unknown {
+  const isJsonError = status >= 400 && String(headers['content-type']).startsWith('application/json');
+  return isJsonError ? JSON.parse(new TextDecoder().decode(bytes)) : bytes;
+}
+
 export function createApiClient(session?: ClientSession): ApiClient {
   const authHeaders: Record<string, string> = session ? { Authorization: `Bearer ${session.token}` } : {};
   const http = axios.create({
@@ -85,6 +91,7 @@ export function createApiClient(session?: ClientSession): ApiClient {
     async download(path) {
       const response = await http.get<ArrayBuffer>(path, {
         responseType: 'arraybuffer',
+        transformResponse: decodeErrorBody,
         timeout: transferTimeoutMs,
       });
       return { bytes: response.data, contentType: String(response.headers['content-type']) };

@@ -42,7 +42,14 @@ export async function saveDownload(file: DownloadedFile): Promise<void> {
   await shareAsync(cacheDownload(file), { mimeType: file.contentType.split(';')[0] });
 }
 
+/** Empties the whole cache directory, where the pickers, the camera and the recorder also leave copies. */
 export async function clearCachedFiles(): Promise<void> {
-  if (downloadDirectory.exists) downloadDirectory.delete();
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch {
+      // The system keeps entries of its own there, which the app may not be allowed to delete.
+    }
+  }
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

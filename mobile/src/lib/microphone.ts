@@ -1,10 +1,11 @@
-import { PermissionStatus } from 'expo';
 import { getRecordingPermissionsAsync } from 'expo-audio';
 import { createId } from './ids';
 import type { LocalFile } from './localFile';
 
+/** Ignores `status`, which Android also reports as `denied` once an "Only this time" grant has expired. */
 export async function isMicrophoneDenied(): Promise<boolean> {
-  return (await getRecordingPermissionsAsync()).status === PermissionStatus.DENIED;
+  const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+  return !granted && !canAskAgain;
 }
 
 /** Returns the recording at `uri` in a format that every platform plays. */

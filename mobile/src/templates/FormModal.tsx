@@ -5,6 +5,7 @@ import type { ButtonVariant } from '../components/Button';
 import { DiscardChangesDialog } from '../components/ConfirmDialog';
 import { Dialog } from '../components/Dialog';
 import { submitForm } from '../lib/forms';
+import { runAfterModalDismissal } from '../lib/modalDismissal';
 
 type Props<Values extends FieldValues> = {
   title: string;
@@ -34,6 +35,11 @@ export function FormModal<Values extends FieldValues>({
     onClose();
   }
 
+  function handleDiscard(): void {
+    setIsConfirmingClose(false);
+    runAfterModalDismissal(onClose);
+  }
+
   return (
     <Dialog
       title={title}
@@ -42,7 +48,7 @@ export function FormModal<Values extends FieldValues>({
     >
       {children}
       {isConfirmingClose && (
-        <DiscardChangesDialog onConfirm={onClose} onCancel={() => setIsConfirmingClose(false)} />
+        <DiscardChangesDialog onConfirm={handleDiscard} onCancel={() => setIsConfirmingClose(false)} />
       )}
     </Dialog>
   );

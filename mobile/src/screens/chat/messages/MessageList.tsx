@@ -73,6 +73,8 @@ export function MessageList({ group, messages }: Props): ReactNode {
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 100 }}
         initialNumToRender={15}
         windowSize={11}
+        // Android dismisses a row's modal when the keyboard shrinks the list and the row is clipped.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={pageStyles.column}
