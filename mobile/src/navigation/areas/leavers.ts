@@ -1,3 +1,10 @@
-import type { ScreenDefinitions } from '../screenDefinition';
+import { loadLazily, type ScreenDefinitions } from '../screenDefinition';
 
-export const leaverScreens = {} satisfies ScreenDefinitions;
+export const leaverScreens = {
+  Departure: {
+    path: 'hr/people/:id/leave',
+    title: 'Leaving the company',
+    component: loadLazily(() => import('../../screens/leavers/DepartureScreen'), 'DepartureScreen'),
+    access: 'hr',
+  },
+} satisfies ScreenDefinitions;

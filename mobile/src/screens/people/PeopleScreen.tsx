@@ -1,11 +1,13 @@
 import type { StaffMember } from '@parvis/core/api/people';
 import type { StaffFilter } from '@parvis/core/rules/people';
+import { isErased } from '@parvis/core/rules/privacy';
 import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -82,7 +84,9 @@ export function PeopleScreen(): ReactNode {
     {
       title: t('Name'),
       weight: 2.4,
-      renderCell: (person) => <PersonRow person={person} caption={person.email} />,
+      renderCell: (person) => (
+        <PersonRow person={person} caption={isErased(person) ? t('Personal data erased') : person.email} />
+      ),
     },
     { title: t('Role'), renderCell: ({ role }) => t(labelByRole[role]) },
     { title: t('Department'), renderCell: ({ department }) => department },
@@ -105,8 +109,14 @@ export function PeopleScreen(): ReactNode {
         getRowMenu={(person) => ({
           title: person.name,
           actions: [
-            { label: t('Edit'), icon: Pencil, run: () => setModal({ person }) },
+            !isErased(person) && { label: t('Edit'), icon: Pencil, run: () => setModal({ person }) },
             getInviteAction(person),
+            {
+              label: t('Leaving the company'),
+              icon: UserMinus,
+              variant: 'secondary',
+              run: () => navigation.navigate('Departure', { id: person.id }),
+            },
           ],
         })}
         empty={{

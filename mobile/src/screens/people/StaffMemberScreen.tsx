@@ -1,4 +1,5 @@
 import type { StaffMember } from '@parvis/core/api/people';
+import { isErased } from '@parvis/core/rules/privacy';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
@@ -21,6 +22,7 @@ import { useDirectReports, useStaffMember } from '../../services/people';
 import { ScrollPage } from '../../templates/ScrollPage';
 import { AccountPill } from './AccountPill';
 import { useInviteAction } from './inviteAction';
+import { StaffMemberLinks } from './StaffMemberLinks';
 
 function DirectReports({ managerId }: { managerId: string }): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +71,10 @@ function StaffMemberDetail({
   return (
     <ScrollPage
       onRefresh={onRefresh}
-      actions={[getInviteAction(person), { label: t('Edit'), icon: Pencil, run: () => setIsEditing(true) }]}
+      actions={[
+        getInviteAction(person),
+        !isErased(person) && { label: t('Edit'), icon: Pencil, run: () => setIsEditing(true) },
+      ]}
     >
       <SectionCard>
         <Column gap="sm" align="center">
@@ -78,7 +83,7 @@ function StaffMemberDetail({
             {person.name}
           </Text>
           <Text color="mutedText" selectable centered>
-            {person.email}
+            {isErased(person) ? t('Personal data erased') : person.email}
           </Text>
           <Row>
             <Pill label={t(labelByRole[person.role])} tone="primary" />
@@ -98,6 +103,7 @@ function StaffMemberDetail({
         )}
       </SectionCard>
       {person.role !== 'employee' && <DirectReports managerId={person.id} />}
+      <StaffMemberLinks person={person} />
       {isEditing && <PersonModal person={person} onClose={() => setIsEditing(false)} />}
     </ScrollPage>
   );

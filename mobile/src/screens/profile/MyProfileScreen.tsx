@@ -6,6 +6,7 @@ import { useSessionControls } from '../../context/SessionContext';
 import { useSession } from '../../lib/session';
 import { useUnsentCount } from '../../services/outbox';
 import { ScrollPage } from '../../templates/ScrollPage';
+import { DataExportCard } from './DataExportCard';
 import { IdentityCard } from './IdentityCard';
 import { AlertSettingsCard, DisplaySettingsCard } from './SettingsCards';
 
@@ -40,6 +41,7 @@ export function MyProfileScreen(): ReactNode {
       <IdentityCard />
       <AlertSettingsCard />
       <DisplaySettingsCard />
+      <DataExportCard />
       <SignOutButton />
     </ScrollPage>
   );

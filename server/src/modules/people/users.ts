@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewUser, UserChanges, UserDetail } from '@parvis/core/api/people';
+import { validateNotErased } from '@parvis/core/rules/leavers';
 import type { Context, UserContext } from '../../platform/context';
 import { isRepeatedCreate } from '../../platform/database/locks';
 import { ApiError, assertValid } from '../../platform/errors';
@@ -43,6 +44,7 @@ export async function updateUser(
 ): Promise<UserDetail> {
   await lockPeople(context);
   const user = await getUserRow(context, id);
+  assertValid(validateNotErased(user));
   await applyUserEdit(context, { id: user.id, changes });
   return getUser(context, id);
 }
@@ -53,4 +55,14 @@ export async function deactivateUser(context: UserContext, id: string): Promise<
   if (!user.active) return;
   await applyUserEdit(context, { id, changes: { active: false } });
   await recordAuditEntries(context, [{ action: 'user_deactivated', userId: id }]);
+}
+
+export async function reactivateUser(context: UserContext, id: string): Promise<void> {
+  await lockPeople(context);
+  const user = await getUserRow(context, id);
+  if (user.active) return;
+  assertValid(validateNotErased(user));
+  // Naming the unchanged manager loads them, so they regain the role that a direct report implies.
+  await applyUserEdit(context, { id, changes: { active: true, managerId: user.managerId } });
+  await recordAuditEntries(context, [{ action: 'user_reactivated', userId: id }]);
 }
