@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { validatePlainDate } from '../rules/dates';
 import { expenseCategories } from '../rules/expenses';
-import { approvalSpeeds, maxInsightMonths } from '../rules/insights';
+import { approvalSpeeds, defaultInsightMonths, maxInsightMonths } from '../rules/insights';
 import { limits } from '../rules/limits';
 import type { Endpoints } from './endpoint';
 import { personSchema } from './people';
@@ -9,7 +9,7 @@ import { applyRule, createPageSchema, createTextSchema, idSchema, instantSchema,
 
 const periodQuerySchema = z.object({
   lastMonth: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/).superRefine(applyRule(validatePlainDate)).optional().describe('YYYY-MM. The company’s current month by default'),
-  monthCount: z.coerce.number<number>().int().min(1).max(maxInsightMonths).default(6),
+  monthCount: z.coerce.number<number>().int().min(1).max(maxInsightMonths).default(defaultInsightMonths),
 });
 export type PeriodQuery = z.output<typeof periodQuerySchema>;
 

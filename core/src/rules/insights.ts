@@ -2,7 +2,7 @@ import { millisecondsPerDay } from './dates';
 
 export const maxInsightMonths = 24;
 
-export const reportPdfLimits = { receiptPages: 1000, megabytes: 100 } as const;
+export const defaultInsightMonths = 6;
 
 /** The `monthCount` months that end with `lastMonth`, which has the form `YYYY-MM`. */
 export type Period = { lastMonth: string; monthCount: number };

@@ -1,5 +1,5 @@
-import { reportPdfLimits } from '@parvis/core/rules/insights';
 import { bytesPerMegabyte } from '@parvis/core/rules/limits';
+import { getReportPdfName, reportPdfLimits } from '@parvis/core/rules/reportPdf';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { UserScope } from '../../platform/context';
@@ -51,8 +51,7 @@ export async function downloadReportPdf(scope: UserScope, id: string): Promise<D
     const { company, language, now } = context;
     return { report: await getReport(context, id), company, language, now };
   });
-  const { lines, owner, title } = content.report;
-  const pageCount = lines.reduce((sum, line) => sum + line.receiptPageCount, 0);
+  const pageCount = content.report.lines.reduce((sum, line) => sum + line.receiptPageCount, 0);
   if (pageCount > reportPdfLimits.receiptPages) {
     throw new ApiError('report_pdf_too_long', { pageCount: reportPdfLimits.receiptPages });
   }
@@ -64,7 +63,7 @@ export async function downloadReportPdf(scope: UserScope, id: string): Promise<D
   if (queue.pendingCount >= maxQueueLength) throw new ApiError('unavailable');
   return {
     contentType: 'application/pdf',
-    fileName: `${owner.name} ${title}`.replace(/[^\p{L}\p{N}]+/gu, '-') + '.pdf',
+    fileName: getReportPdfName(content.report),
     bytes: await queue(() => renderReportPdf(content, createReceiptPageReader(scope, isLongReport))),
   };
 }
