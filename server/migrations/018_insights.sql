@@ -2,7 +2,9 @@ alter table approvals
   -- The owner's department at submission. Null unless the row is an expense report that counts as spending.
   add spending_department text,
   -- The time of an expense report's final approval.
-  add report_approved_at timestamptz;
+  add report_approved_at timestamptz,
+  add report_approval_seconds bigint
+    generated always as (floor(extract(epoch from report_approved_at - submitted_at))) stored;
 
 create function set_report_insight_columns() returns trigger language plpgsql as $$
 begin
@@ -31,7 +33,7 @@ create view spending_lines as
   where approvals.spending_department is not null and line.company_id = current_company_id();
 
 create view approved_reports as
-  select id, user_id, report_approved_at as approved_at, report_approved_at - submitted_at as duration
+  select id, user_id, report_approved_at as approved_at, report_approval_seconds as approval_seconds
   from approvals
   where report_approved_at is not null and company_id = current_company_id();
 
@@ -103,7 +105,7 @@ where subject_type = 'expense_report';
 create index expense_lines_reported_idx on expense_lines (company_id, date, sequence, category)
   where report_id is not null;
 create index on approvals (company_id, spending_department) where spending_department is not null;
-create index on approvals (company_id, report_approved_at, id) include (submitted_at)
+create index on approvals (company_id, report_approved_at, id) include (report_approval_seconds)
   where report_approved_at is not null;
 create index card_transactions_charges_idx on card_transactions (company_id, date, id) include (billed_cents)
   where kind = 'purchase' and status in ('pending', 'settled') and amount_cents > 0 and billed_cents > 0;

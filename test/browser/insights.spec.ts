@@ -9,7 +9,10 @@ import { createApprovedReport, createSubmittedReport } from '../support/expenses
 const today = getPlainDate(new Date(), 'Europe/Paris');
 
 test('a category opens its expenses, and an expense its report', async ({ team, openApp }) => {
-  await createSubmittedReport(team.employee, [{ date: today }, { date: today, merchant: 'Taxi Bleu', category: 'travel', amountCents: 18_00 }]);
+  await createSubmittedReport(team.employee, [
+    { date: today },
+    { date: today, merchant: 'Taxi Bleu', category: 'travel', amountCents: 18_00 },
+  ]);
   const page = await openApp(team.hr, 'insights');
   await getButton(page, 'Travel: €18.00').click();
   await expect(getButton(page, /Emma Laurent/)).toHaveText([/Taxi Bleu/]);

@@ -4,7 +4,16 @@ import { createCompanyScope } from '@parvis/server/platform/scopes';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createTeamWithCard } from '../support/cards';
-import { approveReport, createApprovedReport, createDraftReport, createLine, createSubmittedReport, rejectReport, setRate, submitReport } from '../support/expenses';
+import {
+  approveReport,
+  createApprovedReport,
+  createDraftReport,
+  createLine,
+  createSubmittedReport,
+  rejectReport,
+  setRate,
+  submitReport,
+} from '../support/expenses';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
@@ -22,7 +31,9 @@ async function listAllLines(viewer, filter = {}) {
   const lines = [];
   let cursor;
   do {
-    const page = await viewer.call('GET /insights/expense-lines', { query: { ...period, ...filter, limit: 7, cursor } });
+    const page = await viewer.call('GET /insights/expense-lines', {
+      query: { ...period, ...filter, limit: 7, cursor },
+    });
     lines.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
@@ -40,7 +51,10 @@ function mergeTotals({ companyId }) {
 describe('spending', () => {
   test('a line counts in the month of its date, and an empty month is zero', async () => {
     const { employee, hr } = await server.createTeam();
-    await createSubmittedReport(employee, ['2025-07-31', '2025-08-01', '2025-10-01', '2025-10-31', '2025-11-01'].map((date) => ({ date })));
+    await createSubmittedReport(
+      employee,
+      ['2025-07-31', '2025-08-01', '2025-10-01', '2025-10-31', '2025-11-01'].map((date) => ({ date })),
+    );
     expect((await getSpending(hr)).byMonth).toEqual([
       { month: '2025-08', totalCents: 10_00, lineCount: 1 },
       { month: '2025-09', totalCents: 0, lineCount: 0 },
@@ -65,9 +79,14 @@ describe('spending', () => {
   test('a rejected report counts once, as edited, when it is submitted again', async () => {
     const { employee, manager, hr } = await server.createTeam();
     const report = await rejectReport(manager, await createSubmittedReport(employee));
-    await employee.call('PATCH /expense-lines/:id', { params: { id: report.lines[0].id }, body: { amountCents: 7_00, category: 'fuel' } });
+    await employee.call('PATCH /expense-lines/:id', {
+      params: { id: report.lines[0].id },
+      body: { amountCents: 7_00, category: 'fuel' },
+    });
     await submitReport(employee, report);
-    expect((await getSpending(hr)).byCategory).toEqual([{ category: 'fuel', totalCents: 7_00, lineCount: 1 }]);
+    expect((await getSpending(hr)).byCategory).toEqual([
+      { category: 'fuel', totalCents: 7_00, lineCount: 1 },
+    ]);
   });
 
   test('spending stays with the department that the owner had at submission', async () => {
@@ -90,9 +109,14 @@ describe('spending', () => {
   test('the totals follow lines that are changed or deleted in SQL', async () => {
     const team = await server.createTeam();
     await createSubmittedReport(team.employee, [{}, { category: 'fuel' }]);
-    await server.runSql(team, `update expense_lines set converted_cents = 300, category = 'other' where category = 'meal'`);
+    await server.runSql(
+      team,
+      `update expense_lines set converted_cents = 300, category = 'other' where category = 'meal'`,
+    );
     await server.runSql(team, `delete from expense_lines where category = 'fuel'`);
-    expect((await getSpending(team.hr)).byCategory).toEqual([{ category: 'other', totalCents: 3_00, lineCount: 1 }]);
+    expect((await getSpending(team.hr)).byCategory).toEqual([
+      { category: 'other', totalCents: 3_00, lineCount: 1 },
+    ]);
   });
 
   test('merging leaves one row for each month, category and department', async () => {
@@ -101,7 +125,9 @@ describe('spending', () => {
     await createSubmittedReport(team.employee);
     await rejectReport(team.manager, await createSubmittedReport(team.employee, [{ category: 'fuel' }]));
     await mergeTotals(team);
-    expect(await server.runSql(team, 'select total_cents from spending_totals')).toEqual([{ totalCents: 20_00 }]);
+    expect(await server.runSql(team, 'select total_cents from spending_totals')).toEqual([
+      { totalCents: 20_00 },
+    ]);
   });
 });
 
@@ -118,7 +144,8 @@ describe('after random concurrent submissions, decisions and merges', async () =
     (report) => approveReport(hr, report),
     approveTwice,
     ({ id }, owner) => owner.call('POST /expense-reports/:id/withdraw', { params: { id } }),
-    async (report) => hr.call('POST /expense-reports/:id/reimburse', { params: { id: (await approveTwice(report)).id } }),
+    async (report) =>
+      hr.call('POST /expense-reports/:id/reimburse', { params: { id: (await approveTwice(report)).id } }),
   ];
   const line = fc.record({
     date: fc.constantFrom('2025-08-01', '2025-09-30', '2025-10-31'),
@@ -127,12 +154,14 @@ describe('after random concurrent submissions, decisions and merges', async () =
   });
   const owners = [employee, colleague, manager];
   const reports = await Promise.all(
-    fc.sample(fc.array(line, { minLength: 1, maxLength: 4 }), owners.length * outcomes.length).map(async (lines, index) => {
-      const owner = owners[index % owners.length];
-      const report = await createSubmittedReport(owner, lines);
-      await mergeTotals(team);
-      return outcomes[Math.floor(index / owners.length)](report, owner);
-    }),
+    fc
+      .sample(fc.array(line, { minLength: 1, maxLength: 4 }), owners.length * outcomes.length)
+      .map(async (lines, index) => {
+        const owner = owners[index % owners.length];
+        const report = await createSubmittedReport(owner, lines);
+        await mergeTotals(team);
+        return outcomes[Math.floor(index / owners.length)](report, owner);
+      }),
   );
   const viewers = ['hr', 'manager', 'otherManager'];
 
@@ -207,7 +236,9 @@ describe('card charges with no expense', () => {
     await card.reverseCharge(await card.makeCharge(14_00));
     await card.makeCharge(900_00);
     expect((await getInsights(hr)).unlinkedCharges).toEqual({ chargeCount: 1, totalCents: 12_00 });
-    expect((await hr.call('GET /insights/unlinked-charges', { query: period })).items).toMatchObject([{ id: unlinkedCharge.id, billedCents: 12_00 }]);
+    expect((await hr.call('GET /insights/unlinked-charges', { query: period })).items).toMatchObject([
+      { id: unlinkedCharge.id, billedCents: 12_00 },
+    ]);
   });
 
   test('a manager gets no card figure', async () => {

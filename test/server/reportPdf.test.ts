@@ -2,13 +2,24 @@ import { readPdf } from '@parvis/server/modules/files/pdfDocument';
 import { expect, test } from 'vitest';
 import { drawInvoicePdf } from '../../dev/server/demo/receipts';
 import { createTeamWithCard } from '../support/cards';
-import { approveReport, createDraftReport, createSubmittedReport, lineFields, rejectReport, setRate, submitReport, uploadPhoto } from '../support/expenses';
+import {
+  approveReport,
+  createDraftReport,
+  createSubmittedReport,
+  lineFields,
+  rejectReport,
+  setRate,
+  submitReport,
+  uploadPhoto,
+} from '../support/expenses';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
 
 async function downloadPdf(viewer, { id }, language = 'en') {
-  const response = await viewer.fetchPath(`/expense-reports/${id}/pdf`, { headers: { 'accept-language': language } });
+  const response = await viewer.fetchPath(`/expense-reports/${id}/pdf`, {
+    headers: { 'accept-language': language },
+  });
   return Buffer.from(await response.arrayBuffer());
 }
 
@@ -18,7 +29,12 @@ async function downloadPageTexts(viewer, report, language = 'en') {
     const texts = [];
     for (let page = 1; page <= pdf.numPages; page++) {
       const { items } = await (await pdf.getPage(page)).getTextContent();
-      texts.push(items.map(({ str }) => str).join(' ').replace(/\s+/g, ' '));
+      texts.push(
+        items
+          .map(({ str }) => str)
+          .join(' ')
+          .replace(/\s+/g, ' '),
+      );
     }
     return texts;
   });
@@ -44,7 +60,9 @@ test('the decisions are listed in order, with the reason of a rejection', async 
   const report = await rejectReport(manager, await createSubmittedReport(employee), 'Wrong date');
   await approveReport(manager, await submitReport(employee, report));
   const [text] = await downloadPageTexts(manager, report);
-  expect(text).toMatch(/Submitted by Emma Laurent.*Rejected by Max Keller Reason: Wrong date.*Approved by Max Keller/);
+  expect(text).toMatch(
+    /Submitted by Emma Laurent.*Rejected by Max Keller Reason: Wrong date.*Approved by Max Keller/,
+  );
 });
 
 test('the PDF is in the caller’s language', async () => {
@@ -64,7 +82,10 @@ test.each([
 
 test('every page of every receipt is included', async () => {
   const { employee } = await server.createTeam();
-  const report = await createDraftReport(employee, [{ receiptId: await uploadPhoto(employee) }, { receiptId: await employee.uploadFile(await drawInvoicePdf(lineFields, 3)) }]);
+  const report = await createDraftReport(employee, [
+    { receiptId: await uploadPhoto(employee) },
+    { receiptId: await employee.uploadFile(await drawInvoicePdf(lineFields, 3)) },
+  ]);
   const jpegFilters = (await downloadPdf(employee, report)).toString('latin1').match(/DCTDecode/g);
   expect(jpegFilters).toHaveLength(4);
 });
@@ -72,7 +93,10 @@ test('every page of every receipt is included', async () => {
 test('a receipt that cannot be decoded is replaced with a notice', async () => {
   const { employee } = await server.createTeam();
   const report = await createDraftReport(employee, [{ receiptId: await uploadPhoto(employee) }]);
-  await server.runSql(employee, `with deleted as (delete from file_renditions) update files set bytes = 'corrupt'`);
+  await server.runSql(
+    employee,
+    `with deleted as (delete from file_renditions) update files set bytes = 'corrupt'`,
+  );
   expect((await downloadPageTexts(employee, report))[1]).toContain('This page could not be shown');
 });
 
@@ -86,5 +110,8 @@ test('more than 1,000 receipt pages are refused', async () => {
   const { employee } = await server.createTeam();
   const { id } = await createDraftReport(employee, [{ receiptId: await uploadPhoto(employee) }]);
   await server.runSql(employee, 'update files set page_count = 1001');
-  await expect(employee.call('GET /expense-reports/:id/pdf', { params: { id } })).rejects.toMatchObject({ status: 422, code: 'report_pdf_too_long' });
+  await expect(employee.call('GET /expense-reports/:id/pdf', { params: { id } })).rejects.toMatchObject({
+    status: 422,
+    code: 'report_pdf_too_long',
+  });
 });

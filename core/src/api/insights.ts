@@ -5,10 +5,22 @@ import { approvalSpeeds, defaultInsightMonths, maxInsightMonths } from '../rules
 import { limits } from '../rules/limits';
 import type { Endpoints } from './endpoint';
 import { personSchema } from './people';
-import { applyRule, createPageSchema, createTextSchema, idSchema, instantSchema, pageQuerySchema } from './schemas';
+import {
+  applyRule,
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './schemas';
 
 const periodQuerySchema = z.object({
-  lastMonth: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/).superRefine(applyRule(validatePlainDate)).optional().describe('YYYY-MM. The company’s current month by default'),
+  lastMonth: z
+    .string()
+    .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+    .superRefine(applyRule(validatePlainDate))
+    .optional()
+    .describe('YYYY-MM. The company’s current month by default'),
   monthCount: z.coerce.number<number>().int().min(1).max(maxInsightMonths).default(defaultInsightMonths),
 });
 export type PeriodQuery = z.output<typeof periodQuerySchema>;
@@ -55,21 +67,62 @@ const insightsSchema = z.object({
 });
 export type Insights = z.output<typeof insightsSchema>;
 
-const purchaseSchema = z.object({ id: idSchema, owner: personSchema, date: z.iso.date(), merchant: z.string() });
+const purchaseSchema = z.object({
+  id: idSchema,
+  owner: personSchema,
+  date: z.iso.date(),
+  merchant: z.string(),
+});
 
-const spendingLineSchema = purchaseSchema.extend({ reportId: idSchema, category: z.enum(expenseCategories), department: z.string(), convertedCents: z.int() });
+const spendingLineSchema = purchaseSchema.extend({
+  reportId: idSchema,
+  category: z.enum(expenseCategories),
+  department: z.string(),
+  convertedCents: z.int(),
+});
 export type SpendingLine = z.output<typeof spendingLineSchema>;
 
 const unlinkedChargeSchema = purchaseSchema.extend({ cardId: idSchema, billedCents: z.int() });
 export type UnlinkedCharge = z.output<typeof unlinkedChargeSchema>;
 
-const approvedReportSchema = z.object({ id: idSchema, owner: personSchema, title: z.string(), totalCents: z.int(), approvedAt: instantSchema, approvalSeconds: z.int() });
+const approvedReportSchema = z.object({
+  id: idSchema,
+  owner: personSchema,
+  title: z.string(),
+  totalCents: z.int(),
+  approvedAt: instantSchema,
+  approvalSeconds: z.int(),
+});
 export type ApprovedReport = z.output<typeof approvedReportSchema>;
 
 export const insightEndpoints = {
-  'GET /insights': { summary: 'Get a period’s figures for the reports that the caller may see', access: 'reviewer', query: periodQuerySchema, response: insightsSchema },
-  'GET /insights/expense-lines': { summary: 'List the lines behind a spending figure, newest first', access: 'reviewer', query: lineQuerySchema, response: createPageSchema(spendingLineSchema) },
-  'GET /insights/approved-reports': { summary: 'List the reports behind the time to approval, last approved first', access: 'reviewer', query: reportQuerySchema, response: createPageSchema(approvedReportSchema) },
-  'GET /insights/unlinked-charges': { summary: 'List the card charges that have no expense, newest first', access: 'hr', query: recordQuerySchema, response: createPageSchema(unlinkedChargeSchema) },
-  'GET /expense-reports/:id/pdf': { summary: 'Download a report as a PDF, with its lines, decisions and receipts', access: 'member', response: 'file' },
+  'GET /insights': {
+    summary: 'Get a period’s figures for the reports that the caller may see',
+    access: 'reviewer',
+    query: periodQuerySchema,
+    response: insightsSchema,
+  },
+  'GET /insights/expense-lines': {
+    summary: 'List the lines behind a spending figure, newest first',
+    access: 'reviewer',
+    query: lineQuerySchema,
+    response: createPageSchema(spendingLineSchema),
+  },
+  'GET /insights/approved-reports': {
+    summary: 'List the reports behind the time to approval, last approved first',
+    access: 'reviewer',
+    query: reportQuerySchema,
+    response: createPageSchema(approvedReportSchema),
+  },
+  'GET /insights/unlinked-charges': {
+    summary: 'List the card charges that have no expense, newest first',
+    access: 'hr',
+    query: recordQuerySchema,
+    response: createPageSchema(unlinkedChargeSchema),
+  },
+  'GET /expense-reports/:id/pdf': {
+    summary: 'Download a report as a PDF, with its lines, decisions and receipts',
+    access: 'member',
+    response: 'file',
+  },
 } as const satisfies Endpoints;

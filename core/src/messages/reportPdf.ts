@@ -44,9 +44,15 @@ export const textByStatus: Record<ApprovalStatus | 'settled', Translations> = {
 export const textByStepKind: Record<ApprovalStepKind, Translations> = {
   submitted: { en: 'Submitted by {{name}}', fr: 'Soumise par {{name}}' },
   withdrawn: { en: 'Withdrawn by {{name}}', fr: 'Retirée par {{name}}' },
-  manager_skipped: { en: 'The manager’s step was skipped: no active manager', fr: 'Étape du manager ignorée : aucun manager actif' },
+  manager_skipped: {
+    en: 'The manager’s step was skipped: no active manager',
+    fr: 'Étape du manager ignorée : aucun manager actif',
+  },
   manager_approved: { en: 'Approved by {{name}} as manager', fr: 'Validée par {{name}} en tant que manager' },
-  manager_approved_by_hr: { en: 'Approved by {{name}} (HR) in the manager’s place', fr: 'Validée par {{name}} (RH) à la place du manager' },
+  manager_approved_by_hr: {
+    en: 'Approved by {{name}} (HR) in the manager’s place',
+    fr: 'Validée par {{name}} (RH) à la place du manager',
+  },
   approved: { en: 'Final approval by {{name}}', fr: 'Validation finale par {{name}}' },
   rejected: { en: 'Rejected by {{name}}', fr: 'Refusée par {{name}}' },
   paid: { en: 'Marked paid by {{name}}', fr: 'Marquée comme réglée par {{name}}' },

@@ -24,5 +24,7 @@ export function getFirstMonth({ lastMonth, monthCount }: Period): string {
 }
 
 export function listPeriodMonths(period: Period): string[] {
-  return Array.from({ length: period.monthCount }, (_value, index) => shiftMonth(getFirstMonth(period), index));
+  return Array.from({ length: period.monthCount }, (_value, index) =>
+    shiftMonth(getFirstMonth(period), index),
+  );
 }

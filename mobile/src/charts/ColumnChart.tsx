@@ -12,7 +12,13 @@ const columnWidth = 26;
 const minColumnHeight = 4;
 
 /** `label` and `valueLabel` must be short. `description` gives both in full to a screen reader. */
-export type ChartColumn = { label: string; value: number; valueLabel: string; description: string; onPress: () => void };
+export type ChartColumn = {
+  label: string;
+  value: number;
+  valueLabel: string;
+  description: string;
+  onPress: () => void;
+};
 
 /** Scrolls sideways, starting from the last column, when the touch targets do not fit. */
 export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactNode {
@@ -21,17 +27,26 @@ export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactNode 
   const maxValue = Math.max(...columns.map(({ value }) => value));
   const shape = { width: columnWidth, rx: radius.sm };
   return (
-    <ScrollView ref={scrollView} horizontal contentContainerStyle={styles.columns} onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      contentContainerStyle={styles.columns}
+      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+    >
       {columns.map(({ label, value, valueLabel, description, onPress }, index) => {
         const height = value > 0 ? Math.max((value / maxValue) * plotHeight, minColumnHeight) : 0;
         return (
           <Touchable key={index} aria-label={description} onPress={onPress} style={styles.column}>
-            <Text variant="captionStrong" color={value > 0 ? 'text' : 'mutedText'}>{valueLabel}</Text>
+            <Text variant="captionStrong" color={value > 0 ? 'text' : 'mutedText'}>
+              {valueLabel}
+            </Text>
             <Svg aria-hidden width={columnWidth} height={plotHeight}>
               <Rect {...shape} height={plotHeight} fill={colors.track} />
               <Rect {...shape} y={plotHeight - height} height={height} fill={colors.primary} />
             </Svg>
-            <Text variant="caption" color="mutedText">{label}</Text>
+            <Text variant="caption" color="mutedText">
+              {label}
+            </Text>
           </Touchable>
         );
       })}
@@ -41,5 +56,12 @@ export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactNode 
 
 const styles = StyleSheet.create({
   columns: { flexGrow: 1 },
-  column: { flexGrow: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: 2, paddingBottom: space.xs, outlineOffset: -2 },
+  column: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 2,
+    paddingBottom: space.xs,
+    outlineOffset: -2,
+  },
 });

@@ -20,7 +20,13 @@ export function ReportPdfButton({ report }: { report: ExpenseReportSummary }): R
   return (
     <>
       {error && <Notice tone="danger" message={error.message} />}
-      <Button variant="secondary" icon={FileDown} label={t('Download as PDF')} busy={runningTaskName !== null} onPress={handlePress} />
+      <Button
+        variant="secondary"
+        icon={FileDown}
+        label={t('Download as PDF')}
+        busy={runningTaskName !== null}
+        onPress={handlePress}
+      />
     </>
   );
 }

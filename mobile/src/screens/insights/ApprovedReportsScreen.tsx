@@ -28,11 +28,22 @@ export function ApprovedReportsScreen(params: PeriodParams & { speed?: string })
         const { reportCount } = bySpeed.find((total) => total.speed === speed) ?? approvalTime;
         const countLabel = t('{{count}} expense reports', { count: reportCount });
         if (speed) return { title: t(labelBySpeed[speed]), value: countLabel };
-        return { title: t('Average time to approval'), value: averageSeconds === null ? '–' : formatDuration(averageSeconds), detail: countLabel };
+        return {
+          title: t('Average time to approval'),
+          value: averageSeconds === null ? '–' : formatDuration(averageSeconds),
+          detail: countLabel,
+        };
       }}
       empty={{ icon: ClipboardCheck, title: t('No approved report matches') }}
       renderItem={(report) => (
-        <RecordCard owner={report.owner} title={report.title} dateLabel={formatInstant(report.approvedAt, 'd MMM yyyy')} cents={report.totalCents} pillLabel={formatDuration(report.approvalSeconds)} onPress={() => navigation.navigate('ExpenseReport', { id: report.id })} />
+        <RecordCard
+          owner={report.owner}
+          title={report.title}
+          dateLabel={formatInstant(report.approvedAt, 'd MMM yyyy')}
+          cents={report.totalCents}
+          pillLabel={formatDuration(report.approvalSeconds)}
+          onPress={() => navigation.navigate('ExpenseReport', { id: report.id })}
+        />
       )}
     />
   );

@@ -20,7 +20,13 @@ const maxHalfWidthMonths = 6;
 const initialDepartmentCount = 6;
 const departmentCountStep = 20;
 
-const colorByCategory: Record<ExpenseCategory, ColorName> = { travel: 'primary', lodging: 'violet', meal: 'warning', fuel: 'success', other: 'mutedText' };
+const colorByCategory: Record<ExpenseCategory, ColorName> = {
+  travel: 'primary',
+  lodging: 'violet',
+  meal: 'warning',
+  fuel: 'success',
+  other: 'mutedText',
+};
 
 type Props = { insights: Insights };
 
@@ -30,7 +36,10 @@ export function MonthSection({ insights: { spending, currency } }: Props): React
   const { formatMoney } = useFormatters();
   const { formatMonth, formatShortAmount } = useInsightFormatters();
   return (
-    <SectionCard title={t('By month, in {{currency}}', { currency })} style={spending.byMonth.length > maxHalfWidthMonths ? styles.fullWidthSection : styles.section}>
+    <SectionCard
+      title={t('By month, in {{currency}}', { currency })}
+      style={spending.byMonth.length > maxHalfWidthMonths ? styles.fullWidthSection : styles.section}
+    >
       <ColumnChart
         columns={spending.byMonth.map(({ month, totalCents }) => ({
           label: formatMonth(month, 'MMM'),
@@ -83,7 +92,13 @@ export function DepartmentSection({ insights }: Props): ReactNode {
           onPress: () => navigation.navigate('SpendingLines', { ...toPeriodParams(insights), department }),
         }))}
       />
-      {byDepartment.length > visibleCount && <Button variant="link" label={t('Show more')} onPress={() => setVisibleCount(visibleCount + departmentCountStep)} />}
+      {byDepartment.length > visibleCount && (
+        <Button
+          variant="link"
+          label={t('Show more')}
+          onPress={() => setVisibleCount(visibleCount + departmentCountStep)}
+        />
+      )}
     </SectionCard>
   );
 }
@@ -104,7 +119,9 @@ export function ApprovalTimeSection({ insights }: Props): ReactNode {
           onPress: () => navigation.navigate('ApprovedReports', { ...toPeriodParams(insights), speed }),
         }))}
       />
-      <Text variant="caption" color="mutedText">{t('From submission to final approval, for the reports approved in this period.')}</Text>
+      <Text variant="caption" color="mutedText">
+        {t('From submission to final approval, for the reports approved in this period.')}
+      </Text>
     </SectionCard>
   );
 }

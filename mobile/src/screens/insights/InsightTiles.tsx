@@ -22,16 +22,51 @@ export function InsightTiles({ insights }: { insights: Insights }): ReactNode {
   const { spending, approvalTime, unlinkedCharges, currency } = insights;
   const params = toPeriodParams(insights);
 
-  const spendingTile = <Tile icon={ReceiptText} color="primary" label={t('Spending')} value={formatMoney(spending.totalCents, currency)} onPress={() => navigation.navigate('SpendingLines', params)} />;
+  const spendingTile = (
+    <Tile
+      icon={ReceiptText}
+      color="primary"
+      label={t('Spending')}
+      value={formatMoney(spending.totalCents, currency)}
+      onPress={() => navigation.navigate('SpendingLines', params)}
+    />
+  );
   const approvalTiles = (
     <>
-      <Tile icon={ClipboardCheck} color="success" label={t('Approved reports')} value={formatNumber(approvalTime.reportCount)} onPress={() => navigation.navigate('ApprovedReports', params)} />
-      <Tile icon={Timer} color="violet" label={t('Average time to approval')} value={approvalTime.averageSeconds === null ? '–' : formatDuration(approvalTime.averageSeconds)} onPress={() => navigation.navigate('ApprovedReports', params)} />
+      <Tile
+        icon={ClipboardCheck}
+        color="success"
+        label={t('Approved reports')}
+        value={formatNumber(approvalTime.reportCount)}
+        onPress={() => navigation.navigate('ApprovedReports', params)}
+      />
+      <Tile
+        icon={Timer}
+        color="violet"
+        label={t('Average time to approval')}
+        value={approvalTime.averageSeconds === null ? '–' : formatDuration(approvalTime.averageSeconds)}
+        onPress={() => navigation.navigate('ApprovedReports', params)}
+      />
     </>
   );
-  const chargeTile = unlinkedCharges && <Tile icon={CreditCard} color="warning" label={t('Card charges with no expense')} value={formatMoney(unlinkedCharges.totalCents, currency)} onPress={() => navigation.navigate('UnlinkedCharges', params)} />;
+  const chargeTile = unlinkedCharges && (
+    <Tile
+      icon={CreditCard}
+      color="warning"
+      label={t('Card charges with no expense')}
+      value={formatMoney(unlinkedCharges.totalCents, currency)}
+      onPress={() => navigation.navigate('UnlinkedCharges', params)}
+    />
+  );
 
-  if (isWide) return <Row gap="md" align="stretch" wrap>{spendingTile}{approvalTiles}{chargeTile}</Row>;
+  if (isWide)
+    return (
+      <Row gap="md" align="stretch" wrap>
+        {spendingTile}
+        {approvalTiles}
+        {chargeTile}
+      </Row>
+    );
   // On a phone an amount needs a row of its own.
   return (
     <Column gap="sm">

@@ -30,12 +30,20 @@ function InsightFigures({ insights }: { insights: Insights }): ReactNode {
           {hasApprovals && <ApprovalTimeSection insights={insights} />}
         </Row>
       ) : (
-        <EmptyState icon={ChartColumn} title={t('No spending in this period')} message={t('Choose a longer or an earlier period.')} />
+        <EmptyState
+          icon={ChartColumn}
+          title={t('No spending in this period')}
+          message={t('Choose a longer or an earlier period.')}
+        />
       )}
       <Text variant="caption" color="mutedText" centered>
         {isHr
-          ? t('Counts every submitted report, by the date of each expense. Drafts and rejected reports are left out.')
-          : t('Counts the reports submitted to you or by you, by the date of each expense. Drafts and rejected reports are left out.')}
+          ? t(
+              'Counts every submitted report, by the date of each expense. Drafts and rejected reports are left out.',
+            )
+          : t(
+              'Counts the reports submitted to you or by you, by the date of each expense. Drafts and rejected reports are left out.',
+            )}
       </Text>
     </>
   );

@@ -37,8 +37,15 @@ export function PeriodPicker({ period, currentMonth, onChange }: Props): ReactNo
       </View>
       <Row style={styles.control}>
         <IconButton icon={ChevronLeft} label={t('Previous period')} onPress={() => shiftPeriod(-1)} />
-        <Text variant="title" aria-live="polite" centered grow>{formatPeriod(period)}</Text>
-        <IconButton icon={ChevronRight} label={t('Next period')} disabled={period.lastMonth >= currentMonth} onPress={() => shiftPeriod(1)} />
+        <Text variant="title" aria-live="polite" centered grow>
+          {formatPeriod(period)}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label={t('Next period')}
+          disabled={period.lastMonth >= currentMonth}
+          onPress={() => shiftPeriod(1)}
+        />
       </Row>
     </Row>
   );

@@ -9,7 +9,14 @@ import { useProfile } from '../../context/ProfileContext';
 import { useFormatters } from '../../lib/formatters';
 
 /** `cents` is in the company's currency. */
-type Props = { owner: Person; title: string; dateLabel: string; cents: number; pillLabel?: string; onPress: () => void };
+type Props = {
+  owner: Person;
+  title: string;
+  dateLabel: string;
+  cents: number;
+  pillLabel?: string;
+  onPress: () => void;
+};
 
 export function RecordCard({ owner, title, dateLabel, cents, pillLabel, onPress }: Props): ReactNode {
   const { currency } = useProfile().company;
@@ -19,13 +26,23 @@ export function RecordCard({ owner, title, dateLabel, cents, pillLabel, onPress 
       <Row>
         <Avatar person={owner} />
         <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>{title}</Text>
-          <Text variant="caption" color="secondaryText">{owner.name}</Text>
-          <Text variant="caption" color="mutedText">{dateLabel}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {owner.name}
+          </Text>
+          <Text variant="caption" color="mutedText">
+            {dateLabel}
+          </Text>
         </Column>
         <Column gap="xs" align="flex-end">
           <Text variant="title">{formatMoney(cents, currency)}</Text>
-          {pillLabel !== undefined && <Row><Pill label={pillLabel} /></Row>}
+          {pillLabel !== undefined && (
+            <Row>
+              <Pill label={pillLabel} />
+            </Row>
+          )}
         </Column>
       </Row>
     </ListCard>

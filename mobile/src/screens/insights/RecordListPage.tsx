@@ -14,7 +14,11 @@ type Props<Item> = Pick<ListPageProps<Item>, 'query' | 'items' | 'renderItem' | 
 };
 
 /** A figure, above the records behind it. */
-export function RecordListPage<Item extends { id: string }>({ period, getFigure, ...listProps }: Props<Item>): ReactNode {
+export function RecordListPage<Item extends { id: string }>({
+  period,
+  getFigure,
+  ...listProps
+}: Props<Item>): ReactNode {
   const { formatPeriod } = useInsightFormatters();
   const insightsQuery = useInsights(period);
   const figure = insightsQuery.data && getFigure(insightsQuery.data);
@@ -22,7 +26,15 @@ export function RecordListPage<Item extends { id: string }>({ period, getFigure,
     <ListPage
       {...listProps}
       onRefresh={() => Promise.all([insightsQuery.refetch(), listProps.query.refetch()])}
-      header={figure && <DetailHead title={figure.title} amount={figure.value} caption={[figure.detail, formatPeriod(period)].filter(Boolean).join(' · ')} />}
+      header={
+        figure && (
+          <DetailHead
+            title={figure.title}
+            amount={figure.value}
+            caption={[figure.detail, formatPeriod(period)].filter(Boolean).join(' · ')}
+          />
+        )
+      }
     />
   );
 }

@@ -47,11 +47,22 @@ export function SpendingLinesScreen(params: Props): ReactNode {
       items={query.data}
       getFigure={({ spending, currency }) => {
         const { totalCents = 0, lineCount = 0 } = findTotal(spending, filter) ?? {};
-        return { title: getTitle(), value: formatMoney(totalCents, currency), detail: t('{{count}} expenses', { count: lineCount }) };
+        return {
+          title: getTitle(),
+          value: formatMoney(totalCents, currency),
+          detail: t('{{count}} expenses', { count: lineCount }),
+        };
       }}
       empty={{ icon: ReceiptText, title: t('No spending in this period') }}
       renderItem={(line) => (
-        <RecordCard owner={line.owner} title={line.merchant} dateLabel={formatPlainDate(line.date)} cents={line.convertedCents} pillLabel={t(appearanceByCategory[line.category].label)} onPress={() => navigation.navigate('ExpenseReport', { id: line.reportId })} />
+        <RecordCard
+          owner={line.owner}
+          title={line.merchant}
+          dateLabel={formatPlainDate(line.date)}
+          cents={line.convertedCents}
+          pillLabel={t(appearanceByCategory[line.category].label)}
+          onPress={() => navigation.navigate('ExpenseReport', { id: line.reportId })}
+        />
       )}
     />
   );

@@ -25,7 +25,13 @@ export function UnlinkedChargesScreen(params: PeriodParams): ReactNode {
       })}
       empty={{ icon: CreditCard, title: t('No card charge is missing its expense') }}
       renderItem={(charge) => (
-        <RecordCard owner={charge.owner} title={charge.merchant} dateLabel={formatPlainDate(charge.date)} cents={charge.billedCents} onPress={() => navigation.navigate('HrCard', { id: charge.cardId })} />
+        <RecordCard
+          owner={charge.owner}
+          title={charge.merchant}
+          dateLabel={formatPlainDate(charge.date)}
+          cents={charge.billedCents}
+          onPress={() => navigation.navigate('HrCard', { id: charge.cardId })}
+        />
       )}
     />
   );

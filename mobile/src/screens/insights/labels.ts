@@ -32,7 +32,9 @@ export function useInsightFormatters(): InsightFormatters {
 
   function formatPeriod(period: Period): string {
     if (period.monthCount === 1) return formatMonth(period.lastMonth, 'MMMM yyyy');
-    return [getFirstMonth(period), period.lastMonth].map((month) => formatMonth(month, 'MMM yyyy')).join(' – ');
+    return [getFirstMonth(period), period.lastMonth]
+      .map((month) => formatMonth(month, 'MMM yyyy'))
+      .join(' – ');
   }
 
   function formatDuration(seconds: number): string {
@@ -50,5 +52,11 @@ export function useInsightFormatters(): InsightFormatters {
     return formatNumber(Math.round(units));
   }
 
-  return { formatMonth, formatPeriod, formatDuration, formatShortAmount, formatDepartment: (department) => department || t('No department') };
+  return {
+    formatMonth,
+    formatPeriod,
+    formatDuration,
+    formatShortAmount,
+    formatDepartment: (department) => department || t('No department'),
+  };
 }

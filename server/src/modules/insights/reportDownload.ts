@@ -20,7 +20,11 @@ const longReportQueue = pLimit(1);
 
 async function readPreview(scope: UserScope, lineId: string, page: number): Promise<Buffer | null> {
   try {
-    const { bytes } = await downloadFile(scope, { size: 'preview', page }, async (context) => (await getLineRow(context, lineId)).receiptId);
+    const { bytes } = await downloadFile(
+      scope,
+      { size: 'preview', page },
+      async (context) => (await getLineRow(context, lineId)).receiptId,
+    );
     return bytes;
   } catch (error) {
     if (error instanceof ApiError && error.code === 'file_unreadable') return null;
@@ -29,7 +33,10 @@ async function readPreview(scope: UserScope, lineId: string, page: number): Prom
 }
 
 function downscalePreview(preview: Buffer): Promise<Buffer> {
-  return sharp(preview).resize(longReportSidePixels, longReportSidePixels, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 65 }).toBuffer();
+  return sharp(preview)
+    .resize(longReportSidePixels, longReportSidePixels, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 65 })
+    .toBuffer();
 }
 
 /** The reader throws once the pages that it has returned exceed the size limit. */

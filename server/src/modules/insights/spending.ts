@@ -11,17 +11,32 @@ import type { Tables } from '../../schema/tables';
 import { toPerson } from '../people/directory';
 import { disableGenericPlans, getDateRange, isInRange, isVisibleReport, resolvePeriod } from './filters';
 
-/** Exactly one of `month`, `category` and `department` is not null. */
-type GroupRow = SpendingTotal & { month: string | null; category: ExpenseCategory | null; department: string | null };
+const maxSmallDepartmentLines = 5000;
 
-function selectVisibleLines({ db, actor }: UserContext, period: Period): SelectQueryBuilder<Tables, 'spendingLines', object> {
-  return db.selectFrom('spendingLines').where(isInRange('date', getDateRange(period))).where(isVisibleReport('reportId', actor));
+/** Exactly one of `month`, `category` and `department` is not null. */
+type GroupRow = SpendingTotal & {
+  month: string | null;
+  category: ExpenseCategory | null;
+  department: string | null;
+};
+
+function selectVisibleLines(
+  { db, actor }: UserContext,
+  period: Period,
+): SelectQueryBuilder<Tables, 'spendingLines', object> {
+  return db
+    .selectFrom('spendingLines')
+    .where(isInRange('date', getDateRange(period)))
+    .where(isVisibleReport('reportId', actor));
 }
 
 /** HR reads the company's summary rows. A manager's few reports are read line by line. */
 function selectTotals(context: UserContext, period: Period): Expression<Tables['spendingTotals']> {
   if (context.actor.role === 'hr') {
-    return context.db.selectFrom('spendingTotals').selectAll().where(isInRange('month', getDateRange(period)));
+    return context.db
+      .selectFrom('spendingTotals')
+      .selectAll()
+      .where(isInRange('month', getDateRange(period)));
   }
   return selectVisibleLines(context, period).select([
     sql<string>`date_trunc('month', date::timestamp)`.as('month'),
@@ -49,18 +64,40 @@ export async function getSpending(context: UserContext, period: Period): Promise
     totalCents: sumCents(byMonth.map(({ totalCents }) => totalCents)),
     lineCount: byMonth.reduce((sum, { lineCount }) => sum + lineCount, 0),
     byMonth,
-    byCategory: rows.flatMap(({ category, totalCents, lineCount }) => (category === null ? [] : { category, totalCents, lineCount })),
-    byDepartment: rows.flatMap(({ department, totalCents, lineCount }) => (department === null ? [] : { department, totalCents, lineCount })),
+    byCategory: rows.flatMap(({ category, totalCents, lineCount }) =>
+      category === null ? [] : { category, totalCents, lineCount },
+    ),
+    byDepartment: rows.flatMap(({ department, totalCents, lineCount }) =>
+      department === null ? [] : { department, totalCents, lineCount },
+    ),
   };
 }
 
-export async function listSpendingLines(context: UserContext, query: SpendingLineQuery): Promise<Page<SpendingLine>> {
+async function isSmallDepartment({ db }: Context, department: string): Promise<boolean> {
+  const { lineCount } = await db
+    .selectFrom('spendingTotals')
+    .select(sql<number>`coalesce(sum(line_count), 0)`.as('lineCount'))
+    .where('department', '=', department)
+    .executeTakeFirstOrThrow();
+  return lineCount <= maxSmallDepartmentLines;
+}
+
+export async function listSpendingLines(
+  context: UserContext,
+  query: SpendingLineQuery,
+): Promise<Page<SpendingLine>> {
   let lines = selectVisibleLines(context, resolvePeriod(context, query))
     .innerJoin('users', 'users.id', 'spendingLines.userId')
     .selectAll('spendingLines')
     .select(['users.name', 'users.photoId']);
   if (query.category !== undefined) lines = lines.where('category', '=', query.category);
   if (query.department !== undefined) lines = lines.where('spendingLines.department', '=', query.department);
+
+  // Makes the planner start from the department's reports. In date order it may scan most of the company's lines.
+  if (query.department !== undefined && (await isSmallDepartment(context, query.department))) {
+    lines = lines.where(sql<boolean>`report_id = any(array(
+      select id from approvals where spending_department = ${query.department}))`);
+  }
 
   await disableGenericPlans(context);
   const page = await fetchPage(lines, query, { columns: ['date', 'sequence'], direction: 'desc' });

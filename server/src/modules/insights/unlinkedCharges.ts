@@ -11,7 +11,10 @@ import { toPerson } from '../people/directory';
 import { getDateRange, isInRange, resolvePeriod } from './filters';
 
 /** The SQL form of `validateTransactionLink`. */
-function selectUnlinkedCharges({ db }: Context, period: Period): SelectQueryBuilder<Tables, 'cardTransactions', object> {
+function selectUnlinkedCharges(
+  { db }: Context,
+  period: Period,
+): SelectQueryBuilder<Tables, 'cardTransactions', object> {
   return db
     .selectFrom('cardTransactions')
     .where(isInRange('date', getDateRange(period)))
@@ -24,16 +27,25 @@ function selectUnlinkedCharges({ db }: Context, period: Period): SelectQueryBuil
 
 export function getUnlinkedChargeTotal(context: Context, period: Period): Promise<ChargeTotal> {
   return selectUnlinkedCharges(context, period)
-    .select([sql<number>`coalesce(sum(billed_cents), 0)::bigint`.as('totalCents'), sql<number>`count(*)`.as('chargeCount')])
+    .select([
+      sql<number>`coalesce(sum(billed_cents), 0)::bigint`.as('totalCents'),
+      sql<number>`count(*)`.as('chargeCount'),
+    ])
     .executeTakeFirstOrThrow();
 }
 
-export async function listUnlinkedCharges(context: Context, query: InsightRecordQuery): Promise<Page<UnlinkedCharge>> {
+export async function listUnlinkedCharges(
+  context: Context,
+  query: InsightRecordQuery,
+): Promise<Page<UnlinkedCharge>> {
   const charges = selectUnlinkedCharges(context, resolvePeriod(context, query))
     .innerJoin('cards', 'cards.id', 'cardTransactions.cardId')
     .innerJoin('users', 'users.id', 'cards.userId')
     .select(['cardTransactions.id', 'cardId', 'date', 'merchant', 'billedCents'])
     .select(['cards.userId', 'users.name', 'users.photoId']);
-  const page = await fetchPage(charges, query, { columns: ['date', 'cardTransactions.id'], direction: 'desc' });
+  const page = await fetchPage(charges, query, {
+    columns: ['date', 'cardTransactions.id'],
+    direction: 'desc',
+  });
   return mapPage(page, (row) => ({ ...row, owner: toPerson(row.userId, row.name, row.photoId) }));
 }

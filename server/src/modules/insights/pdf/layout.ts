@@ -10,7 +10,8 @@ const regularFont = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.tt
 const boldFont = require.resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
 
 // Scripts that the font lacks, or that pdfkit cannot lay out from right to left.
-const unsupportedScriptPattern = /[^\p{scx=Latin}\p{scx=Greek}\p{scx=Cyrillic}\p{scx=Common}\p{sc=Inherited}]+|[\u{10000}-\u{10ffff}]/gu;
+const unsupportedScriptPattern =
+  /[^\p{scx=Latin}\p{scx=Greek}\p{scx=Cyrillic}\p{scx=Common}\p{sc=Inherited}]+|[\u{10000}-\u{10ffff}]/gu;
 
 const colors = { text: '#111827', muted: '#666D7A', primary: '#375DFB', fill: '#EBF1FF', border: '#E2E4E9' };
 
@@ -52,7 +53,9 @@ export function createFullWidthRow(...paragraphs: Paragraph[]): Row {
 
 /** Removes line breaks too, so that no row is taller than a page. */
 function toPrintableText(text: string): string {
-  return text.replace(/[\t-\r\u2028\u2029]+/g, ' ').replace(unsupportedScriptPattern, (match) => anyAscii(match));
+  return text
+    .replace(/[\t-\r\u2028\u2029]+/g, ' ')
+    .replace(unsupportedScriptPattern, (match) => anyAscii(match));
 }
 
 function applyStyle(pdf: Pdf, style: Paragraph['style']): Pdf {
@@ -66,7 +69,8 @@ function getTextOptions({ width, align }: Cell): PDFKit.Mixins.TextOptions {
 
 function measureCell(pdf: Pdf, cell: Cell): number {
   return cell.paragraphs.reduce(
-    (height, { text, style }) => height + applyStyle(pdf, style).heightOfString(toPrintableText(text), getTextOptions(cell)),
+    (height, { text, style }) =>
+      height + applyStyle(pdf, style).heightOfString(toPrintableText(text), getTextOptions(cell)),
     2 * cellPadding.vertical - lineGap,
   );
 }
@@ -91,7 +95,12 @@ export function drawRow(pdf: Pdf, row: Row): void {
   for (const cell of row.cells) {
     pdf.y = top + cellPadding.vertical;
     for (const { text, style } of cell.paragraphs) {
-      applyStyle(pdf, style).text(toPrintableText(text), left + cellPadding.horizontal, pdf.y, getTextOptions(cell));
+      applyStyle(pdf, style).text(
+        toPrintableText(text),
+        left + cellPadding.horizontal,
+        pdf.y,
+        getTextOptions(cell),
+      );
     }
     left += cell.width;
   }

@@ -1,7 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ExpenseLine, ExpenseReport } from '@parvis/core/api/expenses';
 import { formatMessage } from '@parvis/core/messages/format';
-import { pdfTexts, textByCategory, textByPaymentMethod, textByRateSource } from '@parvis/core/messages/reportPdf';
+import {
+  pdfTexts,
+  textByCategory,
+  textByPaymentMethod,
+  textByRateSource,
+} from '@parvis/core/messages/reportPdf';
 import { formatPlainDate } from '@parvis/core/rules/dates';
 import { type Language, localeByLanguage } from '@parvis/core/rules/language';
 import { formatMoney } from '@parvis/core/rules/money';
@@ -16,7 +21,12 @@ const columns = {
   amount: { width: 86, align: 'right' },
 } as const;
 
-function createCell(column: keyof typeof columns, style: Paragraph['style'], text: string, captions: string[] = []): Cell {
+function createCell(
+  column: keyof typeof columns,
+  style: Paragraph['style'],
+  text: string,
+  captions: string[] = [],
+): Cell {
   const captionParagraphs = captions.map((caption): Paragraph => ({ text: caption, style: 'caption' }));
   return { ...columns[column], paragraphs: [{ text, style }, ...captionParagraphs] };
 }
@@ -25,7 +35,10 @@ function createHeaderRow(language: Language): Row {
   const labelledColumns = ['date', 'expense', 'paidWith', 'vat', 'amount'] as const;
   return {
     decoration: 'fill',
-    cells: [createCell('number', 'strong', '#'), ...labelledColumns.map((column) => createCell(column, 'strong', pdfTexts[column][language]))],
+    cells: [
+      createCell('number', 'strong', '#'),
+      ...labelledColumns.map((column) => createCell(column, 'strong', pdfTexts[column][language])),
+    ],
   };
 }
 
@@ -44,7 +57,8 @@ function listLineDetails(line: ExpenseLine, currency: string, language: Language
 
 function createLineRow(line: ExpenseLine, lineNumber: number, currency: string, language: Language): Row {
   const { convertedCents, vatCents } = line;
-  const amount = convertedCents === null ? pdfTexts.noRate[language] : formatMoney(convertedCents, currency, language);
+  const amount =
+    convertedCents === null ? pdfTexts.noRate[language] : formatMoney(convertedCents, currency, language);
   const originalAmount = formatMoney(line.amountCents, line.currency, language);
   return {
     decoration: 'border',

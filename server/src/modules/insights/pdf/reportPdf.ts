@@ -8,7 +8,19 @@ import { pdfTexts, textByStatus, textByStepKind } from '@parvis/core/messages/re
 import { formatPlainDate } from '@parvis/core/rules/dates';
 import { type Language, localeByLanguage } from '@parvis/core/rules/language';
 import { formatMoney } from '@parvis/core/rules/money';
-import { type Cell, contentWidth, createFullWidthRow, createPdf, drawFooter, drawImage, drawRow, drawRowGroup, type Paragraph, type Pdf, type Row } from './layout';
+import {
+  type Cell,
+  contentWidth,
+  createFullWidthRow,
+  createPdf,
+  drawFooter,
+  drawImage,
+  drawRow,
+  drawRowGroup,
+  type Paragraph,
+  type Pdf,
+  type Row,
+} from './layout';
 import { drawLineTable } from './lineTable';
 
 type Content = { report: ExpenseReport; company: Company; language: Language; now: Date };
@@ -21,7 +33,11 @@ const stepTimeWidth = 110;
 const pageNumberWidth = 70;
 
 function formatTime(instant: Date | string, { company, language }: Content): string {
-  return new Date(instant).toLocaleString(localeByLanguage[language], { timeZone: company.timeZone, dateStyle: 'medium', timeStyle: 'short' });
+  return new Date(instant).toLocaleString(localeByLanguage[language], {
+    timeZone: company.timeZone,
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
 }
 
 function drawHeader(pdf: Pdf, content: Content): void {
@@ -29,15 +45,30 @@ function drawHeader(pdf: Pdf, content: Content): void {
   const isSettled = report.status === 'reimbursed' && report.reimbursableCents === 0;
 
   function createFieldCell(label: Translations, value: string): Cell {
-    return { width: contentWidth / 3, paragraphs: [{ text: label[language], style: 'caption' }, { text: value, style: 'strong' }] };
+    return {
+      width: contentWidth / 3,
+      paragraphs: [
+        { text: label[language], style: 'caption' },
+        { text: value, style: 'strong' },
+      ],
+    };
   }
 
-  drawRow(pdf, createFullWidthRow({ text: `${company.name} · ${pdfTexts.documentType[language]}`, style: 'accent' }, { text: report.title, style: 'title' }));
+  drawRow(
+    pdf,
+    createFullWidthRow(
+      { text: `${company.name} · ${pdfTexts.documentType[language]}`, style: 'accent' },
+      { text: report.title, style: 'title' },
+    ),
+  );
   drawRow(pdf, {
     cells: [
       createFieldCell(pdfTexts.employee, report.owner.name),
       createFieldCell(pdfTexts.status, textByStatus[isSettled ? 'settled' : report.status][language]),
-      createFieldCell(pdfTexts.submittedOn, report.submittedAt ? formatTime(report.submittedAt, content) : '–'),
+      createFieldCell(
+        pdfTexts.submittedOn,
+        report.submittedAt ? formatTime(report.submittedAt, content) : '–',
+      ),
     ],
   });
 }
@@ -55,7 +86,8 @@ function drawTotals(pdf: Pdf, { report, language }: Content): void {
   }
 
   const rows = [createTotalRow(pdfTexts.total, totalCents, 'strong')];
-  if (totalCents > reimbursableCents) rows.push(createTotalRow(pdfTexts.paidByCard, totalCents - reimbursableCents, 'body'));
+  if (totalCents > reimbursableCents)
+    rows.push(createTotalRow(pdfTexts.paidByCard, totalCents - reimbursableCents, 'body'));
   const reimbursableLabel = status === 'reimbursed' ? pdfTexts.reimbursed : pdfTexts.toReimburse;
   rows.push({ ...createTotalRow(reimbursableLabel, reimbursableCents, 'accent'), decoration: 'fill' });
   drawRowGroup(pdf, rows);
@@ -63,8 +95,11 @@ function drawTotals(pdf: Pdf, { report, language }: Content): void {
 
 function createStepRow({ kind, actorName, reason, createdAt }: ApprovalStep, content: Content): Row {
   const { language } = content;
-  const paragraphs: Paragraph[] = [{ text: formatMessage(textByStepKind[kind], language, { name: actorName }), style: 'body' }];
-  if (reason) paragraphs.push({ text: formatMessage(pdfTexts.reason, language, { reason }), style: 'caption' });
+  const paragraphs: Paragraph[] = [
+    { text: formatMessage(textByStepKind[kind], language, { name: actorName }), style: 'body' },
+  ];
+  if (reason)
+    paragraphs.push({ text: formatMessage(pdfTexts.reason, language, { reason }), style: 'caption' });
   return {
     decoration: 'border',
     cells: [
@@ -83,15 +118,26 @@ async function drawDecisions(pdf: Pdf, content: Content): Promise<void> {
   }
 }
 
-async function drawReceipts(pdf: Pdf, { report, language }: Content, readReceiptPage: ReceiptPageReader): Promise<void> {
+async function drawReceipts(
+  pdf: Pdf,
+  { report, language }: Content,
+  readReceiptPage: ReceiptPageReader,
+): Promise<void> {
   for (const [index, line] of report.lines.entries()) {
     const pageCount = line.receiptPageCount;
     const title = formatMessage(pdfTexts.receiptTitle, language, { number: index + 1 });
-    const caption = [line.merchant, formatPlainDate(line.date, language), formatMoney(line.amountCents, line.currency, language)].join(' · ');
+    const caption = [
+      line.merchant,
+      formatPlainDate(line.date, language),
+      formatMoney(line.amountCents, line.currency, language),
+    ].join(' · ');
 
     for (let page = 1; page <= pageCount; page++) {
       const pageLabel = formatMessage(pdfTexts.receiptPage, language, { page, pageCount });
-      const headingRow = createFullWidthRow({ text: pageCount > 1 ? `${title}, ${pageLabel}` : title, style: 'heading' }, { text: caption, style: 'caption' });
+      const headingRow = createFullWidthRow(
+        { text: pageCount > 1 ? `${title}, ${pageLabel}` : title, style: 'heading' },
+        { text: caption, style: 'caption' },
+      );
       pdf.addPage();
       drawRow(pdf, { ...headingRow, decoration: 'border' });
       const image = await readReceiptPage(line.id, page);
@@ -108,8 +154,15 @@ async function drawFooters(pdf: Pdf, content: Content): Promise<void> {
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     drawFooter(pdf, pageIndex, {
       cells: [
-        { width: contentWidth - pageNumberWidth, paragraphs: [{ text: `${report.owner.name} · ${createdOn}`, style: 'caption' }] },
-        { width: pageNumberWidth, align: 'right', paragraphs: [{ text: `${pageIndex + 1} / ${pageCount}`, style: 'caption' }] },
+        {
+          width: contentWidth - pageNumberWidth,
+          paragraphs: [{ text: `${report.owner.name} · ${createdOn}`, style: 'caption' }],
+        },
+        {
+          width: pageNumberWidth,
+          align: 'right',
+          paragraphs: [{ text: `${pageIndex + 1} / ${pageCount}`, style: 'caption' }],
+        },
       ],
     });
     await setImmediate();
