@@ -48,6 +48,14 @@ test('a foreign line shows its rate, VAT, converted amount and original amount',
   expect(text).toContain('Reference rate: 1 EUR = 0.8 GBP Own money £2.00 €15.00 £12.00');
 });
 
+test('a mileage line shows its trip instead of a missing receipt', async () => {
+  const { employee, hr } = await server.createTeam();
+  await hr.call('PATCH /company', { body: { mileageRate: '0.529' } });
+  const trip = { origin: 'Lyon', destination: 'Vienne', distanceKm: '42.5' };
+  const [text] = await downloadPageTexts(employee, await createDraftReport(employee, [{ trip }]));
+  expect(text).toContain('Lyon – Vienne Travel Mileage: 42.5 km at 0.529 EUR/km');
+});
+
 test('the totals separate the company card from own money', async () => {
   const { employee } = await createTeamWithCard(server);
   const report = await createDraftReport(employee, [{}, { amountCents: 5_00, paidWith: 'card' }]);

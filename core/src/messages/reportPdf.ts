@@ -13,6 +13,10 @@ export const pdfTexts = {
   vat: { en: 'VAT', fr: 'TVA' },
   amount: { en: 'Amount', fr: 'Montant' },
   noReceipt: { en: 'No receipt', fr: 'Sans justificatif' },
+  mileage: {
+    en: 'Mileage: {{distance}} km at {{rate}} {{currency}}/km',
+    fr: 'Frais kilométriques : {{distance}} km à {{rate}} {{currency}}/km',
+  },
   noRate: { en: 'No rate yet', fr: 'Taux inconnu' },
   total: { en: 'Total', fr: 'Total' },
   paidByCard: { en: 'Paid by company card', fr: 'Payé par carte d’entreprise' },

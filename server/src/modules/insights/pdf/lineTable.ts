@@ -44,7 +44,11 @@ function createHeaderRow(language: Language): Row {
 
 function listLineDetails(line: ExpenseLine, currency: string, language: Language): string[] {
   const category = textByCategory[line.category][language];
-  const details = [line.receiptUrl ? category : `${category} · ${pdfTexts.noReceipt[language]}`];
+  const details = [line.receiptUrl || line.trip ? category : `${category} · ${pdfTexts.noReceipt[language]}`];
+  if (line.trip) {
+    const params = { distance: Number(line.trip.distanceKm), rate: Number(line.trip.rate), currency };
+    details.push(formatMessage(pdfTexts.mileage, language, params));
+  }
   if (line.rate && line.rateSource) {
     const units = Number(line.rate).toLocaleString(localeByLanguage[language], { maximumFractionDigits: 12 });
     // Non-breaking spaces keep the equation on one line.
