@@ -10,6 +10,7 @@ import {
   putBankDetails,
   requestBankCode,
   setBankDetails,
+  setCompanyIban,
 } from '../support/payouts';
 import { startSuiteServer } from '../support/suiteServer';
 
@@ -89,6 +90,30 @@ describe('bank details', () => {
       );
     await expect.poll(findNotice).toBeDefined();
     expect(findNotice().text).not.toContain(ibans.french.slice(-4));
+  });
+});
+
+describe('the company’s IBAN', () => {
+  test('is checked', async () => {
+    const { hr } = await server.createTeam();
+    await expect(setCompanyIban(hr, 'FR00 1234')).rejects.toMatchObject({
+      status: 422,
+      body: { field: 'iban' },
+    });
+  });
+
+  test('is not in the profile that employees cache', async () => {
+    const { employee } = await createPayoutTeam(server);
+    expect(JSON.stringify(await employee.call('GET /me'))).not.toContain(ibans.company);
+  });
+
+  test('is masked in the audit log', async () => {
+    const { hr } = await createPayoutTeam(server);
+    const entries = await server.runSql(
+      hr,
+      `select details from audit_entries where action = 'settings_changed'`,
+    );
+    expect(entries).toEqual([{ details: { field: 'iban', from: null, to: 'FR14 •••• 2606' } }]);
   });
 });
 

@@ -9,6 +9,10 @@ export const ibans = {
   british: 'GB82WEST12345698765432',
 };
 
+export function setCompanyIban(hr: UserClient, iban = ibans.company) {
+  return hr.call('PATCH /company', { body: { iban } });
+}
+
 export async function requestBankCode(server: TestServer, user: UserClient) {
   const [code] = await Promise.all([
     server.inbox.waitForCode(user.email),
@@ -31,7 +35,7 @@ export async function setBankDetails(server: TestServer, user: UserClient, overr
 export async function createPayoutTeam(server: TestServer, companyOverrides = {}) {
   const team = await server.createTeam(companyOverrides);
   await extendSessions(server, team.companyId);
-  await server.runSql(team, 'update companies set iban = $1', [ibans.company]);
+  await setCompanyIban(team.hr);
   await setBankDetails(server, team.employee);
   return { ...team, colleagueTeam: { ...team, employee: team.colleague, manager: team.otherManager } };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../rules/dates';
 import { validateMileageRate, validatePositiveLimit } from '../rules/settings';
 import type { Endpoints } from './endpoint';
+import { ibanSchema } from './myMoney';
 import { applyRule, centsSchema, idSchema, nameSchema } from './schemas';
 
 const positiveLimitSchema = centsSchema.superRefine(applyRule(validatePositiveLimit));
@@ -35,13 +36,17 @@ export const companySchema = companyLimitsSchema.extend({
 export type Company = z.output<typeof companySchema>;
 
 const companyChangesSchema = companyLimitsSchema
-  .extend({ name: nameSchema, timeZone: timeZoneSchema })
+  .extend({
+    name: nameSchema,
+    timeZone: timeZoneSchema,
+    iban: ibanSchema.nullable().describe('Read with GET /payout-settings, since only HR may see it'),
+  })
   .partial();
 export type CompanyChanges = z.output<typeof companyChangesSchema>;
 
 export const settingsEndpoints = {
   'PATCH /company': {
-    summary: 'Change the company’s name, time zone, limits or mileage rate',
+    summary: 'Change the company’s name, time zone, limits, mileage rate or IBAN',
     access: 'hr',
     body: companyChangesSchema,
     response: companySchema,

@@ -27,12 +27,7 @@ async function setBankDetails({ server }: Demo, user: UserClient, iban: string):
 async function seedBankDetails(demo: Demo): Promise<void> {
   const { hr, employee, manager, salesperson, marketer, designLead, designer, glassblower, engineer } =
     demo.people;
-  await createCompanyScope(demo.server.services, hr.companyId).transact(({ db }) =>
-    db
-      .updateTable('companies')
-      .set({ iban: createFictionalIban(10_482_913) })
-      .execute(),
-  );
+  await hr.call('PATCH /company', { body: { iban: createFictionalIban(10_482_913) } });
   const users = [employee, manager, salesperson, marketer, designLead, designer, glassblower];
   await Promise.all([
     ...users.map((user, index) =>

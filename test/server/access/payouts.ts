@@ -1,5 +1,5 @@
 import { createApprovedReport } from '../../support/expenses';
-import { createRun, ibans, requestBankCode, setBankDetails } from '../../support/payouts';
+import { createRun, ibans, requestBankCode, setBankDetails, setCompanyIban } from '../../support/payouts';
 import type { Team, TestServer } from '../../support/testServer';
 import type { AccessCases } from './accessCase';
 
@@ -10,7 +10,7 @@ async function createRunCase(team: Team) {
 }
 
 async function createBankFileCase(team: Team, server: TestServer) {
-  await server.runSql(team, 'update companies set iban = $1', [ibans.company]);
+  await setCompanyIban(team.hr);
   await setBankDetails(server, team.employee);
   return createRunCase(team);
 }

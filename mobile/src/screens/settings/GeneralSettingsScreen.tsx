@@ -28,7 +28,7 @@ import { formatRate } from '../../modals/settings/rateInput';
 import { useCompanyUpdater, useTimeZones } from '../../services/settings';
 import { FormPage } from '../../templates/FormPage';
 
-type SettingsValues = Record<keyof CompanyChanges, string>;
+type SettingsValues = Record<Exclude<keyof CompanyChanges, 'iban'>, string>;
 
 const limitNames = Object.keys(defaultLimitsInEuroCents) as (keyof CompanyLimits)[];
 

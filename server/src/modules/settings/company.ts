@@ -1,4 +1,6 @@
 import type { Company, CompanyChanges } from '@parvis/core/api/settings';
+import type { AuditDetails } from '@parvis/core/rules/audit';
+import { maskIban } from '@parvis/core/rules/bankDetails';
 import { validateContributionRange } from '@parvis/core/rules/settings';
 import type { Insertable } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
@@ -12,6 +14,12 @@ export async function createCompanySettings(
   settings: Insertable<Tables['companies']>,
 ): Promise<void> {
   await db.insertInto('companies').values(settings).execute();
+}
+
+function maskIbanChange(change: AuditDetails): AuditDetails {
+  if (change.field !== 'iban') return change;
+  const { from, to } = change;
+  return { field: 'iban', from: from ? maskIban(String(from)) : null, to: to ? maskIban(String(to)) : null };
 }
 
 export async function updateCompany(context: UserContext, changes: CompanyChanges): Promise<Company> {
@@ -29,7 +37,7 @@ export async function updateCompany(context: UserContext, changes: CompanyChange
     await context.db.updateTable('companies').set(changes).execute();
     await recordAuditEntries(
       context,
-      fieldChanges.map((details) => ({ action: 'settings_changed', details })),
+      fieldChanges.map((change) => ({ action: 'settings_changed', details: maskIbanChange(change) })),
     );
     publishChange(context, 'company', ['settings']);
   }

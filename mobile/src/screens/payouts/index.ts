@@ -1,0 +1,4 @@
+export { MyMoneyScreen } from './MyMoneyScreen';
+export { PayoutRunScreen } from './PayoutRunScreen';
+export { PayoutSettingsScreen } from './PayoutSettingsScreen';
+export { PayoutsScreen } from './PayoutsScreen';
