@@ -181,7 +181,7 @@ create table notifications (
   primary key (company_id, id),
   foreign key (company_id, user_id) references users
 );
-create index on notifications (company_id, user_id, sequence);
+create index on notifications (company_id, user_id, created_at, sequence);
 create index notifications_unread_idx on notifications (company_id, user_id) where not read;
 create index notifications_unread_target_idx on notifications (company_id, target_id) where not read;
 create index on notifications (company_id, mail_due_at) where mail_due_at is not null;

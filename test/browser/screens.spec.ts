@@ -6,16 +6,21 @@ import { test as browserTest } from '../support/browserTest';
 import { listScreenPaths } from '../support/screenPaths';
 
 const test = browserTest.extend({
-  demo: [async ({ server }, provide) => provide(await seedDemo(server)), { scope: 'worker', timeout: 180_000 }],
+  demo: [
+    async ({ server }, provide) => provide(await seedDemo(server)),
+    { scope: 'worker', timeout: 180_000 },
+  ],
 });
 
 /** For each path prefix, selects a demo record and, unless HR may open it, a user who may. */
 const recordQueryByPrefix = {
   'advance-requests': `select id, user_id from approvals where status = 'paid'`,
   benefits: 'select id, user_id from benefits',
-  'card-transactions': 'select card_transactions.id, user_id from card_transactions join cards on cards.id = card_id',
+  'card-transactions':
+    'select card_transactions.id, user_id from card_transactions join cards on cards.id = card_id',
   deals: 'select id from deals where photo_id is not null',
-  'direct-messages': 'select recipient_id as id, created_by as user_id from groups where recipient_id is not null',
+  'direct-messages':
+    'select recipient_id as id, created_by as user_id from groups where recipient_id is not null',
   events: 'select id from events order by start_at desc',
   'expense-lines': 'select id, user_id from expense_lines where report_id is null',
   'expense-reports': `select id from approvals where subject_type = 'expense_report' and status = 'manager_approved'`,
@@ -23,7 +28,7 @@ const recordQueryByPrefix = {
   'hr/cards': 'select id from cards',
   'hr/imports': `select 'people' as id`,
   'hr/people': `select id from users where role = 'manager'`,
-  pages: 'select id from pages',
+  pages: 'select id from company_pages',
   'payout-runs': 'select id from payout_runs',
   people: `select id from users where role = 'manager'`,
   pools: 'select id, owner_id as user_id from pools order by deadline desc',
@@ -36,7 +41,10 @@ async function resolveVisit({ server, people }, { path, access }) {
   const [prefix, parameter] = path.split('/:');
   if (!parameter) return { url: path, viewer: access ? people.hr : people.employee };
   const [{ id, userId }] = await server.runSql(people.hr, `${recordQueryByPrefix[prefix]} limit 1`);
-  return { url: path.replace(/:\w+/, id), viewer: Object.values(people).find((person) => person.id === userId) ?? people.hr };
+  return {
+    url: path.replace(/:\w+/, id),
+    viewer: Object.values(people).find((person) => person.id === userId) ?? people.hr,
+  };
 }
 
 async function waitForContent(page: Page) {
@@ -45,24 +53,31 @@ async function waitForContent(page: Page) {
 }
 
 async function listSeriousViolations(page: Page, rules?: string[]) {
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], runOnly: rules });
+  const builder = new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], runOnly: rules });
   const { violations } = await builder.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.slice(0, 2).map(({ html, failureSummary }) => `${id}: ${html.slice(-120)} ${failureSummary}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.slice(0, 2).map(({ html, failureSummary }) => `${id}: ${html.slice(-120)} ${failureSummary}`),
+    );
 }
 
 /** Lists the text that ends beyond the window, outside any container that scrolls or pans sideways. */
 function listOverflowingText(page: Page) {
   return page.evaluate(() => {
-  function isInSidewaysScroller(element) {
-    if (!element) return false;
-    const isScroller = getComputedStyle(element).overflowX === 'auto' || element.matches('.leaflet-container');
-    return isScroller || isInSidewaysScroller(element.parentElement);
-  }
-  return [...document.querySelectorAll('div[dir], h1, h2, input')]
-    .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !isInSidewaysScroller(element))
-    .map((element) => element.textContent);
+    function isInSidewaysScroller(element) {
+      if (!element) return false;
+      const isScroller =
+        getComputedStyle(element).overflowX === 'auto' || element.matches('.leaflet-container');
+      return isScroller || isInSidewaysScroller(element.parentElement);
+    }
+    return [...document.querySelectorAll('div[dir], h1, h2, input')]
+      .filter(
+        (element) => element.getBoundingClientRect().right > innerWidth + 1 && !isInSidewaysScroller(element),
+      )
+      .map((element) => element.textContent);
   });
 }
 

@@ -30,6 +30,16 @@ const areaSeeders = [
   seedPayouts,
 ];
 
+async function markOldNotificationsRead({ people }: Demo): Promise<void> {
+  const unreadCount = 4;
+  for (const user of [people.employee, people.manager, people.hr]) {
+    const { items } = await user.call('GET /notifications', { query: { limit: 100 } });
+    await Promise.all(
+      items.slice(unreadCount).map(({ id }) => user.call('POST /notifications/:id/read', { params: { id } })),
+    );
+  }
+}
+
 /** Creates the demo company through the API, and an empty second company. */
 export async function seedDemo(server: LocalServer): Promise<Demo> {
   const demo = { server, people: await seedPeople(server) };
@@ -37,6 +47,7 @@ export async function seedDemo(server: LocalServer): Promise<Demo> {
     await seedArea(demo);
     server.clock.resetTime();
   }
+  await markOldNotificationsRead(demo);
   await registerCompany(server, {
     name: 'Nordwind',
     domain: 'nordwind.example',

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { type Language, resolveLanguage } from '@parvis/core/rules/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

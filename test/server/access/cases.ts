@@ -14,6 +14,7 @@ import { leaverCases } from './leavers';
 import { moderationCases } from './moderation';
 import { newsCases } from './news';
 import { payoutCases } from './payouts';
+import { peopleCases } from './people';
 import { poolCases } from './pools';
 import { privacyCases } from './privacy';
 import { receiptCases } from './receipts';
@@ -42,4 +43,5 @@ export const accessCases = {
   ...insightCases,
   ...privacyCases,
   ...leaverCases,
+  ...peopleCases,
 };

@@ -1,8 +1,6 @@
 import type { AccessCases } from './accessCase';
-import { peopleCases } from './people';
 
 export const importCases: AccessCases = {
-  ...peopleCases,
   'POST /imports/:kind': async ({ hr, employee }) => {
     const card = await hr.call('POST /cards', { body: { userId: employee.id, last4: '4242' } });
     return {

@@ -61,15 +61,15 @@ function ReportedItemCard({ item }: Props): ReactNode {
   return (
     <ListCard footer={<DecisionButtons item={item} />}>
       <Row wrap>
-        <Text variant="caption" color="mutedText" grow>
-          {formatAge(item.reportedAt)}
-        </Text>
         {item.type === 'deal' && reportCount >= reportsToHideDeal && (
           <Pill label={t('Hidden for review')} tone="danger" />
         )}
         <Pill label={t('Reported {{count}} times', { count: reportCount })} tone="warning" />
       </Row>
-      <PersonRow person={item.author} caption={item.type === 'deal' ? t('Deal') : messageOrigin} />
+      <PersonRow
+        person={item.author}
+        caption={`${item.type === 'deal' ? t('Deal') : messageOrigin} · ${formatAge(item.reportedAt)}`}
+      />
       {item.type === 'deal' && <Text variant="title">{item.title}</Text>}
       {item.body !== '' && <Text variant="paragraph">{item.body}</Text>}
       {mediaUrl !== null && item.kind === 'image' && (

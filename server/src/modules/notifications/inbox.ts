@@ -36,7 +36,7 @@ export async function listNotifications(
   pageQuery: PageQuery,
 ): Promise<Page<Notification>> {
   const query = db.selectFrom('notifications').selectAll().where('userId', '=', actor.id);
-  const page = await fetchPage(query, pageQuery, { columns: ['sequence'], direction: 'desc' });
+  const page = await fetchPage(query, pageQuery, { columns: ['createdAt', 'sequence'], direction: 'desc' });
   return mapPage(page, (row) => toNotification(row, language));
 }
 

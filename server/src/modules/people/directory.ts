@@ -63,11 +63,13 @@ export async function listUsers(
   context: Context,
   { q = '', ...pageQuery }: PageQuery & { q?: string },
 ): Promise<Page<User>> {
+  // `match` needs only the index, so the search reads no table row that it then discards.
   const query = selectUsers(context)
+    .innerJoin('users as match', 'match.id', 'users.id')
     .where('users.active', 'is', true)
-    .$if(q !== '', (builder) => builder.where(containsWords('users.searchText', q)));
+    .where(containsWords('match.searchText', q));
   return mapPage(
-    await fetchPage(query, pageQuery, { columns: ['users.searchText', 'users.id'], direction: 'asc' }),
+    await fetchPage(query, pageQuery, { columns: ['match.searchText', 'match.id'], direction: 'asc' }),
     toUser,
   );
 }
