@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { isApiUrlAllowed } from './src/config/api';
@@ -8,6 +7,7 @@ import { PreferencesProvider, usePreferences } from './src/context/PreferencesCo
 import { PushGatewayContext } from './src/context/PushGatewayContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { ToastProvider } from './src/context/ToastContext';
+import { GestureRoot } from './src/layout/GestureRoot';
 import type { PushGateway } from './src/lib/pushGateway';
 import { AppRoot } from './src/navigation/AppRoot';
 import { InsecureAddressScreen } from './src/screens/auth/InsecureAddressScreen';
@@ -20,7 +20,7 @@ function ThemedStatusBar(): ReactNode {
 
 export function App({ pushGateway }: Props): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <PreferencesProvider>
           <ThemedStatusBar />
@@ -39,6 +39,6 @@ export function App({ pushGateway }: Props): ReactNode {
           </ErrorBoundary>
         </PreferencesProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

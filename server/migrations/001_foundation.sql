@@ -139,6 +139,16 @@ create index on sessions (company_id, user_id);
 create policy token_lookup on sessions for select
   using (token_hash = current_setting('app.token_hash', true));
 
+-- A session proves access to a mailbox, so it ends when the user's address changes.
+create function delete_user_sessions() returns trigger language plpgsql as $$
+begin
+  delete from sessions where user_id = new.id;
+  return null;
+end $$;
+
+create trigger end_sessions after update of email on users
+  for each row when (old.email <> new.email) execute function delete_user_sessions();
+
 -- Scopes the transaction to a company and returns that company.
 create function select_company(selected_id uuid) returns jsonb language plpgsql as $$
 begin

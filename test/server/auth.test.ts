@@ -150,6 +150,12 @@ describe('sessions', () => {
     await expect(team.employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
   });
 
+  test('a change of address ends the user’s sessions', async () => {
+    const { hr, employee, domain } = await server.createTeam();
+    await hr.call('PATCH /users/:id', { params: { id: employee.id }, body: { email: `new@${domain}` } });
+    await expect(employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
+  });
+
   test('a socket without a valid token is rejected', async () => {
     await expect(openTestSocket(new HttpClient(server.url, 'invalid'))).rejects.toThrow('unauthenticated');
   });

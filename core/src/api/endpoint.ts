@@ -11,6 +11,8 @@ export type Endpoint = {
   query?: z.ZodObject;
   /** `'file'` is a multipart body with one field, `file`. */
   body?: z.ZodType | 'file';
+  /** Lowers the general size limit of a `'file'` body. */
+  maxFileMegabytes?: number;
   /** When omitted, the endpoint answers 204. */
   response?: z.ZodType | 'file';
 };

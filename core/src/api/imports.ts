@@ -101,6 +101,7 @@ export const importEndpoints = {
     params: paramsSchema,
     query: importOptionsSchema,
     body: 'file',
+    maxFileMegabytes: importLimits.megabytes,
     response: importResultSchema,
   },
   'GET /imports/:kind/template': {

@@ -52,7 +52,7 @@ const useStyles = createStyleHook((colors) =>
     track: { borderRadius: radius.md, backgroundColor: colors.track },
     segments: { flexGrow: 1 },
     target: { flexGrow: 1, padding: space.xs, outlineOffset: -2 },
-    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.sm },
+    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radius.sm },
     selectedSegment: { backgroundColor: colors.surface },
   }),
 );

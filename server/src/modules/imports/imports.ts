@@ -1,7 +1,6 @@
 import type { ImportOptions, ImportResult } from '@parvis/core/api/imports';
 import { importTemplateHeaders } from '@parvis/core/messages/imports';
-import { type ImportKind, importLimits, type SpreadsheetFormat } from '@parvis/core/rules/imports';
-import { bytesPerMegabyte } from '@parvis/core/rules/limits';
+import type { ImportKind, SpreadsheetFormat } from '@parvis/core/rules/imports';
 import { createChildWorker } from '../../platform/childWorker';
 import { getCompanyToday, type UserContext, type UserScope } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
@@ -47,8 +46,6 @@ async function parseUpload<Kind extends ImportKind>(
   bytes: Buffer,
   options: ImportOptions,
 ): Promise<FileOf<Kind>> {
-  const { megabytes } = importLimits;
-  if (bytes.length > megabytes * bytesPerMegabyte) throw new ApiError('file_too_large', { megabytes });
   const companyOptions = await scope.transact((context) =>
     Promise.resolve({ currency: context.company.currency, today: getCompanyToday(context) }),
   );

@@ -1,6 +1,6 @@
 import type { poolNotifications } from '@parvis/core/messages/pools';
 import type { Context } from '../../platform/context';
-import { getRoomName } from '../../platform/realtime/rooms';
+import { publishCompanyChange } from '../../platform/realtime/rooms';
 import { notifyUsers } from '../notifications/delivery';
 import type { PoolRow } from './poolQueries';
 
@@ -9,13 +9,7 @@ export function publishPoolChange(
   context: Context,
   { hidden, recipientId }: Pick<PoolRow, 'hidden' | 'recipientId'>,
 ): void {
-  const excludedRooms = hidden && recipientId ? [getRoomName(context, 'user', recipientId)] : [];
-  context.afterCommit(() =>
-    context.services.sockets
-      .to(getRoomName(context, 'company'))
-      .except(excludedRooms)
-      .emit('data:changed', ['pools']),
-  );
+  publishCompanyChange(context, ['pools'], hidden && recipientId ? [recipientId] : []);
 }
 
 export function notifyAboutPool(

@@ -66,7 +66,11 @@ export async function createPool(databaseUrl: string, maxConnections = 12): Prom
     keepAlive: true,
     pipeline: true,
     types,
-    options: `-c role=${role} -c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1`,
+    // Not start-up `options`, which the same parameter in DATABASE_URL would silently replace.
+    onConnect: (client): unknown =>
+      client.query(
+        `set role ${role}; set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`,
+      ),
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

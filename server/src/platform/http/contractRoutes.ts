@@ -2,6 +2,7 @@ import { type Contract, contract, type EndpointKey } from '@parvis/core/api/cont
 import type { Endpoint, HttpMethod } from '@parvis/core/api/endpoint';
 import { errorSchema, idSchema } from '@parvis/core/api/schemas';
 import type { Language } from '@parvis/core/rules/language';
+import { limits } from '@parvis/core/rules/limits';
 import { hasAccess } from '@parvis/core/rules/people';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
@@ -86,7 +87,9 @@ async function runRoute(
     return scope.transact((context) => route(context, authorizeRequest(context)));
   const input = await scope.transact((context) => Promise.resolve(authorizeRequest(context)));
   if (endpoint.body !== 'file') return route.withScope(scope, input);
-  return receiveUpload(request, (body) => route.withScope(scope, { ...input, body }));
+  return receiveUpload(request, endpoint.maxFileMegabytes ?? limits.fileMegabytes, (body) =>
+    route.withScope(scope, { ...input, body }),
+  );
 }
 
 export function registerContractRoutes(

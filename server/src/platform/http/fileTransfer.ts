@@ -1,4 +1,4 @@
-import { bytesPerMegabyte, limits } from '@parvis/core/rules/limits';
+import { bytesPerMegabyte } from '@parvis/core/rules/limits';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
@@ -13,19 +13,18 @@ export type Download = {
   cacheable?: boolean;
 };
 
-const maxFileBytes = limits.fileMegabytes * bytesPerMegabyte;
 const maxBufferedBytes = 300 * bytesPerMegabyte;
 let bufferedBytes = 0;
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
+async function readUpload(request: FastifyRequest, megabytes: number): Promise<Buffer> {
   try {
     const part = await request.file({
-      limits: { fileSize: maxFileBytes, files: 1, fields: 10 },
+      limits: { fileSize: megabytes * bytesPerMegabyte, files: 1, fields: 10 },
     });
     if (part?.fieldname === 'file') return await part.toBuffer();
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('file_too_large', { megabytes: limits.fileMegabytes });
+      throw new ApiError('file_too_large', { megabytes });
     }
   }
   throw new ApiError('file_required');
@@ -34,13 +33,17 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 /** Uploads are held in memory while `handleBytes` runs, so their total size is bounded. */
 export async function receiveUpload<Result>(
   request: FastifyRequest,
+  maxMegabytes: number,
   handleBytes: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
-  const expectedBytes = Math.min(Number(request.headers['content-length'] ?? Infinity), maxFileBytes);
+  const expectedBytes = Math.min(
+    Number(request.headers['content-length'] ?? Infinity),
+    maxMegabytes * bytesPerMegabyte,
+  );
   if (bufferedBytes + expectedBytes > maxBufferedBytes) throw new ApiError('unavailable');
   bufferedBytes += expectedBytes;
   try {
-    return await handleBytes(await readUpload(request));
+    return await handleBytes(await readUpload(request, maxMegabytes));
   } finally {
     bufferedBytes -= expectedBytes;
   }

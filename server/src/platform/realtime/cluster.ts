@@ -56,7 +56,14 @@ export async function joinCluster({ sockets, settings, logger }: Services): Prom
     // A node that died may have committed a change without emitting its event.
     if (nodeCount < previousNodeCount) closeTransports(sockets);
 
-    if (!mayHaveMissedEvents || ![...clients].some(isListener)) return;
+    const listeners = [...clients].filter(isListener);
+    // The adapter reconnects twice when a connection breaks during LISTEN, which would leave none to publish.
+    for (const duplicate of listeners.slice(0, -1)) {
+      clients.delete(duplicate);
+      duplicate.removeAllListeners('end').release(true);
+    }
+
+    if (!mayHaveMissedEvents || listeners.length === 0) return;
     mayHaveMissedEvents = false;
     sockets.serverSideEmit('cluster:resync');
     closeTransports(sockets);
