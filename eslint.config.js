@@ -4,7 +4,8 @@ import typescriptEslint from 'typescript-eslint';
 
 // Each list runs from the top layer to the bottom one. A layer imports only from the layers after it.
 const serverModuleLayers = [
-  ['overview', 'insights', 'payouts', 'imports', 'moderation', 'leavers', 'privacy', 'onboarding'],
+  ['privacy'],
+  ['overview', 'insights', 'payouts', 'imports', 'moderation', 'leavers', 'onboarding'],
   ['expenses', 'advances'],
   [
     'approvals',

@@ -149,7 +149,7 @@ describe('a hidden pool', () => {
     await createContribution(colleague, await createPool(owner, hiddenFields));
     // Events arrive in order, so this one follows any that the pool caused.
     await createRide(owner);
-    await expect.poll(() => socket.events).toEqual([['data:changed', ['rides']]]);
+    await expect.poll(() => socket.events).toEqual([['data:changed', ['rides'], expect.any(Number)]]);
     socket.close();
   });
 

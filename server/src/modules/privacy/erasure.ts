@@ -13,7 +13,6 @@ import { eraseUnfiledReceipts } from '../expenses/erasure';
 import { eraseFiles } from '../files/erasure';
 import { erasePostResponses } from '../news/erasure';
 import { eraseNotifications } from '../notifications/erasure';
-// eslint-disable-next-line no-restricted-imports -- payouts shares this layer and owns bank_details.
 import { eraseBankDetails } from '../payouts/erasure';
 import { getUserRow } from '../people/directory';
 import { eraseProfile } from '../people/erasure';
