@@ -1,4 +1,4 @@
-import type { ErrorCatalog, NotificationCatalog } from './format';
+import type { ErrorCatalog } from './format';
 
 export const companyErrors = {
   unit_name_taken: { en: 'Another unit already has this name', fr: 'Une autre unité porte déjà ce nom' },
@@ -8,5 +8,3 @@ export const companyErrors = {
   },
   unit_head_inactive: { en: 'This person has left the company', fr: 'Cette personne a quitté l’entreprise' },
 } satisfies ErrorCatalog;
-
-export const companyNotifications = {} satisfies NotificationCatalog;

@@ -1,7 +1,6 @@
 import type { Language } from '../rules/language';
 import { advanceErrors } from './advances';
 import { approvalErrors } from './approvals';
-import { auditErrors } from './audit';
 import { authErrors } from './auth';
 import { benefitErrors } from './benefits';
 import { cardErrors } from './cards';
@@ -15,8 +14,6 @@ import { fileErrors } from './files';
 import { type ErrorCatalog, formatMessage, type MessageParams } from './format';
 import { importErrors } from './imports';
 import { insightErrors } from './insights';
-import { leaverErrors } from './leavers';
-import { moderationErrors } from './moderation';
 import { newsErrors } from './news';
 import { payoutErrors } from './payouts';
 import { peopleErrors } from './people';
@@ -44,14 +41,11 @@ const errorCatalog = {
   ...cardErrors,
   ...benefitErrors,
   ...advanceErrors,
-  ...moderationErrors,
   ...importErrors,
-  ...auditErrors,
   ...receiptErrors,
   ...payoutErrors,
   ...insightErrors,
   ...privacyErrors,
-  ...leaverErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalog;

@@ -1,5 +1,5 @@
 import type { ImportKind } from '../rules/imports';
-import type { ErrorCatalog, NotificationCatalog, Translations } from './format';
+import type { ErrorCatalog, Translations } from './format';
 
 export const importErrors = {
   spreadsheet_unpacked_too_large: {
@@ -135,8 +135,6 @@ export const importErrors = {
     fr: 'Plusieurs cartes se terminent par {{last4}}. Choisissez la carte',
   },
 } satisfies ErrorCatalog;
-
-export const importNotifications = {} satisfies NotificationCatalog;
 
 export const importCellError: Translations = {
   en: '{{column}} “{{value}}”: {{message}}',

@@ -1,4 +1,4 @@
-import type { ErrorCatalog, NotificationCatalog } from './format';
+import type { ErrorCatalog } from './format';
 
 export const insightErrors = {
   report_pdf_too_long: {
@@ -10,5 +10,3 @@ export const insightErrors = {
     fr: 'Un PDF ne peut pas dépasser {{megabytes}} Mo. Téléchargez les justificatifs depuis leurs dépenses',
   },
 } satisfies ErrorCatalog;
-
-export const insightNotifications = {} satisfies NotificationCatalog;

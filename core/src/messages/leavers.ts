@@ -1,6 +1,4 @@
-import type { ErrorCatalog, NotificationCatalog } from './format';
-
-export const leaverErrors = {} satisfies ErrorCatalog;
+import type { NotificationCatalog } from './format';
 
 export const leaverNotifications = {
   leaver_pool_closed: {

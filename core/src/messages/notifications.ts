@@ -1,30 +1,22 @@
 import type { Language } from '../rules/language';
 import { advanceNotifications } from './advances';
-import { auditNotifications } from './audit';
 import { benefitNotifications } from './benefits';
 import { cardNotifications } from './cards';
 import { chatNotifications } from './chat';
-import { companyNotifications } from './company';
 import { dealNotifications } from './deals';
 import { eventNotifications } from './events';
 import { expenseNotifications } from './expenses';
 import { formatMessage, type MessageParams, type Translations } from './format';
-import { importNotifications } from './imports';
-import { insightNotifications } from './insights';
 import { leaverNotifications } from './leavers';
-import { moderationNotifications } from './moderation';
 import { newsNotifications } from './news';
 import { payoutNotifications } from './payouts';
 import { poolNotifications } from './pools';
-import { privacyNotifications } from './privacy';
-import { receiptNotifications } from './receipts';
 import { rideNotifications } from './rides';
 import { surveyNotifications } from './surveys';
 
 const notificationCatalog = {
   ...expenseNotifications,
   ...newsNotifications,
-  ...companyNotifications,
   ...surveyNotifications,
   ...eventNotifications,
   ...chatNotifications,
@@ -34,13 +26,7 @@ const notificationCatalog = {
   ...cardNotifications,
   ...benefitNotifications,
   ...advanceNotifications,
-  ...moderationNotifications,
-  ...importNotifications,
-  ...auditNotifications,
-  ...receiptNotifications,
   ...payoutNotifications,
-  ...insightNotifications,
-  ...privacyNotifications,
   ...leaverNotifications,
 };
 

@@ -1,4 +1,4 @@
-import type { ErrorCatalog, NotificationCatalog, Translations } from './format';
+import type { ErrorCatalog, Translations } from './format';
 
 export const privacyErrors = {
   privacy_person_active: {
@@ -14,7 +14,5 @@ export const privacyErrors = {
     fr: 'Soldez les notes de frais, prêts et acomptes de cette personne avant d’effacer ses données',
   },
 } satisfies ErrorCatalog;
-
-export const privacyNotifications = {} satisfies NotificationCatalog;
 
 export const erasedName: Translations = { en: 'Former employee', fr: 'Ancien salarié' };

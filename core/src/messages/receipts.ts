@@ -1,4 +1,4 @@
-import type { ErrorCatalog, NotificationCatalog } from './format';
+import type { ErrorCatalog } from './format';
 
 export const receiptErrors = {
   receipt_too_many_pending: {
@@ -6,5 +6,3 @@ export const receiptErrors = {
     fr: '{{count}} de vos justificatifs sont en cours de lecture. Réessayez dans un instant',
   },
 } satisfies ErrorCatalog;
-
-export const receiptNotifications = {} satisfies NotificationCatalog;

@@ -1,11 +1,7 @@
 import accountPlurals from './en/account.json';
 import advancesPlurals from './en/advances.json';
-import auditPlurals from './en/audit.json';
 import benefitsPlurals from './en/benefits.json';
-import cardsPlurals from './en/cards.json';
 import chatPlurals from './en/chat.json';
-import companyPlurals from './en/company.json';
-import dealsPlurals from './en/deals.json';
 import eventsPlurals from './en/events.json';
 import expensesPlurals from './en/expenses.json';
 import importsPlurals from './en/imports.json';
@@ -16,9 +12,7 @@ import newsPlurals from './en/news.json';
 import payoutsPlurals from './en/payouts.json';
 import peoplePlurals from './en/people.json';
 import poolsPlurals from './en/pools.json';
-import privacyPlurals from './en/privacy.json';
 import ridesPlurals from './en/rides.json';
-import settingsPlurals from './en/settings.json';
 import surveysPlurals from './en/surveys.json';
 import account from './fr/account.json';
 import advances from './fr/advances.json';
@@ -51,24 +45,18 @@ export const englishPlurals = {
   ...accountPlurals,
   ...expensesPlurals,
   ...newsPlurals,
-  ...companyPlurals,
   ...surveysPlurals,
   ...eventsPlurals,
   ...chatPlurals,
-  ...dealsPlurals,
   ...poolsPlurals,
   ...ridesPlurals,
-  ...cardsPlurals,
   ...benefitsPlurals,
   ...advancesPlurals,
   ...moderationPlurals,
   ...importsPlurals,
-  ...auditPlurals,
   ...peoplePlurals,
-  ...settingsPlurals,
   ...payoutsPlurals,
   ...insightsPlurals,
-  ...privacyPlurals,
   ...leaversPlurals,
 };
 

@@ -19,7 +19,6 @@ import { newsScreens } from './areas/news';
 import { payoutScreens } from './areas/payouts';
 import { peopleScreens } from './areas/people';
 import { poolScreens } from './areas/pools';
-import { privacyScreens } from './areas/privacy';
 import { rideScreens } from './areas/rides';
 import { settingsScreens } from './areas/settings';
 import { surveyScreens } from './areas/surveys';
@@ -48,7 +47,6 @@ const screenTable = {
   ...communityScreens,
   ...payoutScreens,
   ...insightScreens,
-  ...privacyScreens,
   ...leaverScreens,
 };
 

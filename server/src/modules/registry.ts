@@ -17,6 +17,7 @@ import { expenseRoutes } from './expenses/routes';
 import { fileCleanupJob } from './files/cleanup';
 import { fileRoutes } from './files/routes';
 import { importRoutes } from './imports/routes';
+import { insightJobs } from './insights/jobs';
 import { insightRoutes } from './insights/routes';
 import { leaverRoutes } from './leavers/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -82,4 +83,5 @@ export const jobs: Job[] = [
   ...expenseJobs,
   credentialCleanupJob,
   fileCleanupJob,
+  ...insightJobs,
 ];

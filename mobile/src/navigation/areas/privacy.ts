@@ -1,3 +1,0 @@
-import type { ScreenDefinitions } from '../screenDefinition';
-
-export const privacyScreens = {} satisfies ScreenDefinitions;
