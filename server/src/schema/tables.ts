@@ -9,7 +9,6 @@ import type { EventTables } from './events';
 import type { ExpenseTables } from './expenses';
 import type { FileTables } from './files';
 import type { FoundationTables } from './foundation';
-import type { ImportTables } from './imports';
 import type { InsightTables } from './insights';
 import type { NewsTables } from './news';
 import type { PayoutTables } from './payouts';
@@ -34,7 +33,6 @@ export type Tables = FoundationTables &
   CardTables &
   BenefitTables &
   AdvanceTables &
-  ImportTables &
   ReceiptTables &
   PeopleTables &
   FileTables &

@@ -1,1 +1,0 @@
-export type ImportTables = Record<never, 'imports'>;
