@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createApiSwitch, getButton, getField, getText } from '../support/browserPages';
 import { test } from '../support/browserTest';
 import { fillLine } from '../support/expensePages';
-import { createLine, createSubmittedReport } from '../support/expenses';
+import { createLine, createSubmittedReport, listLines } from '../support/expenses';
 
 async function reloadWithoutApi(page) {
   const apiSwitch = await createApiSwitch(page);
@@ -16,10 +16,6 @@ async function savePendingLine(page, amount = '12') {
   await fillLine(page, 'Brasserie', amount);
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Pending')).toBeVisible();
-}
-
-async function listLines(owner) {
-  return (await owner.call('GET /expense-lines')).items;
 }
 
 test('starting offline keeps the user signed in and shows cached drafts', async ({ team, openApp }) => {

@@ -1,6 +1,6 @@
 import type { Violation } from '../messages/errors';
 import type { ApprovalFlag } from './approvals';
-import { addDays } from './dates';
+import { addDays, millisecondsPerDay } from './dates';
 import type { CompanyLimits } from './limits';
 import type { Trip } from './mileage';
 import { calculateDisplayRate, convertCents, type CrossRate, formatDecimal } from './money';
@@ -104,6 +104,26 @@ export function validateLineLimit(convertedCents: number | null, policy: Expense
 
 export function validateVat(vatCents: number | null, amountCents: number): Violation | null {
   return vatCents !== null && vatCents >= amountCents ? { code: 'vat_too_high' } : null;
+}
+
+export type Purchase = { date: string; amountCents: number; currency: string };
+
+/** A bank books a purchase a few days after the date on its receipt. */
+export const maxChargeDayDistance = 5;
+
+/** Returns the charge with the line's amount and currency whose date is closest, if it is close enough. */
+export function findExactCharge<Charge extends Purchase>(
+  line: Purchase,
+  charges: Charge[],
+): Charge | undefined {
+  function getDayDistance({ date }: Charge): number {
+    return Math.abs(Date.parse(date) - Date.parse(line.date)) / millisecondsPerDay;
+  }
+
+  return charges
+    .filter(({ amountCents, currency }) => amountCents === line.amountCents && currency === line.currency)
+    .filter((charge) => getDayDistance(charge) <= maxChargeDayDistance)
+    .sort((first, second) => getDayDistance(first) - getDayDistance(second))[0];
 }
 
 /** A flagged report is approved only on its own, never in a batch. */

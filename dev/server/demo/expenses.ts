@@ -1,5 +1,6 @@
 import type { ExpenseReport } from '@parvis/core/api/expenses';
 import type { ExpenseCategory } from '@parvis/core/rules/expenses';
+import { getMileageFields } from '@parvis/core/rules/mileage';
 import type { UserClient } from '../httpClient';
 import { type Demo, getDateInDays, setDaysAgo } from './people';
 import { drawInvoicePdf, drawReceiptPhoto } from './receipts';
@@ -97,6 +98,20 @@ export async function fileLine(owner: UserClient, purchase: Purchase, daysAgo: n
   return (await owner.call('POST /expense-lines', { body: { ...line, receiptId } })).id;
 }
 
+async function seedMileage({ people: { hr, employee } }: Demo): Promise<void> {
+  const mileageRate = '0.529';
+  const trip = { origin: 'Lyon', destination: 'Annecy', distanceKm: '288' };
+  await hr.call('PATCH /company', { body: { mileageRate } });
+  await employee.call('POST /expense-lines', {
+    body: {
+      ...getMileageFields(trip, mileageRate, 'EUR'),
+      trip,
+      date: getDateInDays(-2),
+      note: 'Site survey at the lakeside hotel, round trip',
+    },
+  });
+}
+
 /** Leaves the clock a few hours after the submission, ready for a decision. */
 export async function submitReport(
   demo: Demo,
@@ -145,9 +160,14 @@ export async function seedExpenses(demo: Demo): Promise<void> {
     body: { version, reason: 'Please add the names of the guests in the note.' },
   });
 
+  await submitReport(demo, designer, 'Glassworks visit', 5, [train, samples]);
   await submitReport(demo, employee, 'London design fair', 2, [taxi, dinner]);
+  // Both travellers claim the taxi that they shared, so both reports are flagged.
+  await submitReport(demo, salesperson, 'London airport transfer', 2, [taxi]);
+  await submitReport(demo, salesperson, 'Architects’ breakfast', 1, [coffee]);
   await submitReport(demo, marketer, '', 1, [train, coffee]);
   setDaysAgo(demo, 0);
+  await seedMileage(demo);
   await fileLine(employee, fuel, 1);
   await fileLine(employee, coffee, 0);
 }

@@ -1,3 +1,4 @@
+import type { ApprovalFlag } from '@parvis/core/rules/approvals';
 import type { ExpenseCategory, LineFlag, PaymentMethod, RateSource } from '@parvis/core/rules/expenses';
 import type { LucideIcon } from 'lucide-react-native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -23,6 +24,21 @@ export const labelByLineFlag: Record<LineFlag, TranslationKey> = {
   matches_card_charge: 'Matches a company card payment',
   charge_differs: 'Card billed another amount',
   charge_reversed: 'Card payment reversed',
+};
+
+/** What the owner reads before submitting. The form explains the other flags beside their cause. */
+export const warningByLineFlag: Partial<Record<LineFlag, TranslationKey>> = {
+  duplicate_receipt:
+    'Another expense has the same receipt. If both are submitted, reviewers will see this too.',
+  duplicate_expense:
+    'Another expense has the same date, merchant and amount. If both are submitted, reviewers will see this too.',
+  matches_card_charge:
+    'Your company card paid the same amount around this date. Your reviewers will see this too.',
+};
+
+export const labelByApprovalFlag: Record<ApprovalFlag, TranslationKey> = {
+  own_manager_changed: 'Changed their own manager',
+  own_salary_changed: 'Changed their own salary',
 };
 
 export const labelByRateSource: Record<RateSource, TranslationKey> = {

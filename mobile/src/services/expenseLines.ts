@@ -24,16 +24,47 @@ export type LinePayload = {
   mileageRate?: string;
 };
 
+/** The payload of a line of which only the receipt is known. The server reads the rest. */
+export type ReceiptPayload = { receiptId: string };
+
+export function hasLineFields(payload: LinePayload | ReceiptPayload): payload is LinePayload {
+  return 'fields' in payload;
+}
+
+function useLineEntries(): OutboxEntry<LinePayload>[] {
+  return useOutboxEntries<LinePayload | ReceiptPayload>(lineEntryKind).filter(
+    (entry): entry is OutboxEntry<LinePayload> => hasLineFields(entry.payload),
+  );
+}
+
+/** Returns whether a list that was fetched at `fetchedAt` may lack the entry's change. */
+export function isAheadOfServer({ sentAt }: OutboxEntry, fetchedAt: number): boolean {
+  return sentAt === undefined || sentAt > fetchedAt;
+}
+
 /** A line as the device sees it: the server's copy, with any unsent change applied. */
 export type LocalLine = ExpenseLine & { entry?: OutboxEntry<LinePayload> };
 
+async function sendLineFields(
+  api: Session['api'],
+  id: string,
+  { fields, isNew, isEdited }: LinePayload,
+): Promise<void> {
+  if (isNew) await api.call('POST /expense-lines', { body: { ...fields, id } });
+  if (!isEdited) return;
+  // The server ignores a repeated create, so a link and an edit follow as calls of their own.
+  const { cardTransactionId } = fields;
+  if (isNew && cardTransactionId)
+    await api.call('POST /expense-lines/:id/link', { params: { id }, body: { cardTransactionId } });
+  await api.call('PATCH /expense-lines/:id', { params: { id }, body: fields });
+}
+
 export async function sendLineEntry(
   { api, queryClient }: Session,
-  { id, payload }: OutboxEntry<LinePayload>,
+  { id, payload }: OutboxEntry<LinePayload | ReceiptPayload>,
 ): Promise<void> {
-  // The server ignores a repeated create, so an edit follows as a call of its own.
-  if (payload.isNew) await api.call('POST /expense-lines', { body: { ...payload.fields, id } });
-  if (payload.isEdited) await api.call('PATCH /expense-lines/:id', { params: { id }, body: payload.fields });
+  if (hasLineFields(payload)) await sendLineFields(api, id, payload);
+  else await api.call('POST /unfiled-receipts', { body: { ...payload, id } });
   void invalidateTopics(queryClient, ['expenses']);
 }
 
@@ -98,21 +129,21 @@ export function useLocalLines(
   belongsInList: (entry: OutboxEntry<LinePayload>) => boolean,
 ): LocalLine[] {
   const { currency } = useSession().user.company;
-  const entries = useOutboxEntries<LinePayload>(lineEntryKind);
-
-  function isAheadOfServer({ sentAt }: OutboxEntry): boolean {
-    return sentAt === undefined || sentAt > fetchedAt;
-  }
+  const entries = useLineEntries();
 
   const newLines = entries
     .filter(
       (entry) =>
-        isAheadOfServer(entry) && belongsInList(entry) && !savedLines.some(({ id }) => id === entry.id),
+        isAheadOfServer(entry, fetchedAt) &&
+        belongsInList(entry) &&
+        !savedLines.some(({ id }) => id === entry.id),
     )
     .map((entry) => applyLineEntry(entry, undefined, currency));
   const updatedLines = savedLines.map((line) => {
     const entry = entries.find(({ id }) => id === line.id);
-    return entry && isAheadOfServer(entry) ? applyLineEntry(entry, line, currency) : { ...line, entry };
+    return entry && isAheadOfServer(entry, fetchedAt)
+      ? applyLineEntry(entry, line, currency)
+      : { ...line, entry };
   });
   return [...newLines.reverse(), ...updatedLines];
 }
@@ -130,7 +161,7 @@ export function useLine(id: string | null): ItemQuery<ExpenseLine> {
 
 /** Returns the id of the transaction's line, even if that line is still in the outbox. */
 export function useLinkedLineId({ id, expenseLineId }: CardTransaction): string | null {
-  const unsentEntry = useOutboxEntries<LinePayload>(lineEntryKind).find(
+  const unsentEntry = useLineEntries().find(
     ({ state, payload }) => state !== 'sent' && payload.fields.cardTransactionId === id,
   );
   return expenseLineId ?? unsentEntry?.id ?? null;
@@ -140,12 +171,14 @@ type LineCommands = {
   linkLine: (id: string, cardTransactionId: string) => Promise<unknown>;
   saveLine: (id: string, payload: LinePayload, receipt: LocalFile | null) => Promise<void>;
   deleteLine: (line: LocalLine) => Promise<void>;
-  /** Returns the id of the report that wraps the line. */
+  /** Sends the line's queued change, and returns the server's copy. */
+  fetchSentLine: (id: string) => Promise<ExpenseLine>;
+  /** Submits a line that has been sent, and returns the id of the report that wraps it. */
   submitLine: (id: string) => Promise<string>;
 };
 
 export function useLineCommands(): LineCommands {
-  const { outbox } = useSession();
+  const { api, outbox } = useSession();
   const write = useApiWriter(['expenses']);
   return {
     saveLine: (id, payload, file) => outbox.enqueueEntry({ id, kind: lineEntryKind, payload, file }),
@@ -156,8 +189,11 @@ export function useLineCommands(): LineCommands {
       if (!isOnlyLocal) await write('DELETE /expense-lines/:id', { params: { id: line.id } });
       await outbox.discardEntry(line.id);
     },
-    async submitLine(id) {
+    async fetchSentLine(id) {
       await outbox.waitUntilSent(id);
+      return api.call('GET /expense-lines/:id', { params: { id } });
+    },
+    async submitLine(id) {
       return (await write('POST /expense-lines/:id/submit', { params: { id } })).id;
     },
   };

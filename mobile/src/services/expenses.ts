@@ -1,9 +1,11 @@
 import type {
+  BatchApprovalResult,
   ExpenseReport,
   ExpenseReportChanges,
   ExpenseReportSummary,
   NewExpenseReport,
   QueuedExpenseReport,
+  ReportVersion,
 } from '@parvis/core/api/expenses';
 import type { Topic } from '@parvis/core/api/socket';
 import type { QueueName } from '@parvis/core/rules/approvals';
@@ -19,16 +21,27 @@ import {
   useApiWriter,
 } from './apiHooks';
 import { useUnreportedLines } from './expenseLines';
+import { useUnfiledReceipts } from './receiptFiling';
 
 const topics: Topic[] = ['expenses', 'approvals'];
 const maxPrefetchedDrafts = 10;
+const queuePageSize = 50;
 
 export function useOwnReports(stage: ReportStage): ListQuery<ExpenseReportSummary> {
   return useApiList('GET /expense-reports', { query: { stage } }, { topics, offline: true });
 }
 
 export function useReportQueue(queue: QueueName): ListQuery<QueuedExpenseReport> {
-  return useApiList('GET /expense-reports/queue', { query: { queue } }, { topics });
+  return useApiList('GET /expense-reports/queue', { query: { queue, limit: queuePageSize } }, { topics });
+}
+
+/** For HR: the report that has waited longest for a manager. */
+export function useLongestWaitingReport(): QueuedExpenseReport | undefined {
+  return useApiQuery(
+    'GET /expense-reports/queue',
+    { query: { queue: 'with_managers', limit: 1 } },
+    { topics },
+  ).data?.items[0];
 }
 
 export function useReport(id: string | null): ItemQuery<ExpenseReport> {
@@ -43,6 +56,7 @@ export function useReport(id: string | null): ItemQuery<ExpenseReport> {
 export function useDraftPrefetch(): void {
   const { api } = useSession();
   useUnreportedLines();
+  useUnfiledReceipts();
   const drafts = useOwnReports('drafts').data ?? [];
   useQueries({
     queries: drafts.slice(0, maxPrefetchedDrafts).map(({ id }) => ({
@@ -60,6 +74,7 @@ type ReportCommands = {
   submitReport: (id: string) => Promise<unknown>;
   withdrawReport: (id: string) => Promise<unknown>;
   approveReport: (id: string, version: number) => Promise<unknown>;
+  approveReports: (reports: ReportVersion[]) => Promise<BatchApprovalResult>;
   rejectReport: (id: string, version: number, reason: string) => Promise<unknown>;
   reimburseReport: (id: string) => Promise<unknown>;
 };
@@ -74,6 +89,10 @@ export function useReportCommands(): ReportCommands {
     withdrawReport: (id) => write('POST /expense-reports/:id/withdraw', { params: { id } }),
     approveReport: (id, version) =>
       write('POST /expense-reports/:id/approve', { params: { id }, body: { version } }),
+    approveReports: (reports) =>
+      write('POST /expense-reports/approve', {
+        body: { reports: reports.map(({ id, version }) => ({ id, version })) },
+      }),
     rejectReport: (id, version, reason) =>
       write('POST /expense-reports/:id/reject', { params: { id }, body: { version, reason } }),
     reimburseReport: (id) => write('POST /expense-reports/:id/reimburse', { params: { id } }),

@@ -1,5 +1,6 @@
 import { validateLineSubmission } from '@parvis/core/rules/expenses';
 import { useNavigation } from '@react-navigation/native';
+import Car from 'lucide-react-native/icons/car';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { appearanceByCategory, labelByLineFlag } from '../../config/expenses';
@@ -17,10 +18,12 @@ import { ReceiptThumbnail, thumbnailSize } from './ReceiptThumbnail';
 
 export function LinePills({ line }: { line: LocalLine }): ReactNode {
   const { t } = useTranslation();
-  if (!line.entry && line.paidWith === 'own' && line.flags.length === 0) return null;
+  const isUnchecked = line.editable && line.readFields.length > 0;
+  if (!line.entry && !isUnchecked && line.paidWith === 'own' && line.flags.length === 0) return null;
   return (
     <Row gap="xs" wrap>
       {line.entry && <LocalStatePill state={line.entry.state} />}
+      {isUnchecked && <Pill label={t('From the receipt')} />}
       {line.paidWith === 'card' && <Pill label={t('Company card')} tone="primary" />}
       {line.paidWith === 'card' && line.matchingCharge && (
         <Pill label={t('Card payment to link')} tone="warning" />
@@ -32,37 +35,18 @@ export function LinePills({ line }: { line: LocalLine }): ReactNode {
   );
 }
 
-type Props = { line: LocalLine; leading?: ReactNode };
-
-export function LineCard({ line, leading }: Props): ReactNode {
+export function LineSummary({ line }: { line: LocalLine }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { company } = useProfile();
-  const { formatMoney, formatPlainDate, formatViolation } = useFormatters();
+  const { formatMoney, formatNumber, formatPlainDate } = useFormatters();
   const category = appearanceByCategory[line.category];
-  const violation = line.editable
-    ? validateLineSubmission({ ...line, hasReceipt: hasReceipt(line) }, company)
-    : null;
-
-  function openLine(): void {
-    navigation.navigate('ExpenseLine', { id: line.id, ...(line.reportId && { reportId: line.reportId }) });
-  }
-
-  const footer = line.entry?.state === 'failed' && (
-    <FailedEntryActions entry={line.entry} onEdit={openLine} />
-  );
   return (
-    <ListCard
-      onPress={openLine}
-      leading={leading}
-      footer={footer}
-      edgeTone={violation ? 'danger' : undefined}
-    >
+    <>
       <Row>
         {hasReceipt(line) ? (
           <ReceiptThumbnail url={line.receiptUrl} file={getUnsentReceipt(line)} />
         ) : (
-          <IconWell icon={category.icon} size={thumbnailSize} />
+          <IconWell icon={line.trip ? Car : category.icon} size={thumbnailSize} />
         )}
         <Column gap="xs" grow>
           <Row align="flex-start">
@@ -73,7 +57,8 @@ export function LineCard({ line, leading }: Props): ReactNode {
           </Row>
           <Row gap="xs" justify="space-between" wrap>
             <Text variant="caption" color="mutedText">
-              {formatPlainDate(line.date)} · {t(category.label)}
+              {formatPlainDate(line.date)} ·{' '}
+              {line.trip ? `${formatNumber(Number(line.trip.distanceKm))} km` : t(category.label)}
             </Text>
             {line.currency !== company.currency && line.convertedCents !== null && (
               <Text variant="caption" color="mutedText">
@@ -84,6 +69,34 @@ export function LineCard({ line, leading }: Props): ReactNode {
         </Column>
       </Row>
       <LinePills line={line} />
+    </>
+  );
+}
+
+type Props = { line: LocalLine; leading?: ReactNode; footer?: ReactNode };
+
+export function LineCard({ line, leading, footer }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { company } = useProfile();
+  const { formatViolation } = useFormatters();
+  const violation = line.editable
+    ? validateLineSubmission({ ...line, hasReceipt: hasReceipt(line) }, company)
+    : null;
+
+  function openLine(): void {
+    navigation.navigate('ExpenseLine', { id: line.id, ...(line.reportId && { reportId: line.reportId }) });
+  }
+
+  return (
+    <ListCard
+      onPress={openLine}
+      leading={leading}
+      footer={
+        line.entry?.state === 'failed' ? <FailedEntryActions entry={line.entry} onEdit={openLine} /> : footer
+      }
+      edgeTone={violation ? 'danger' : undefined}
+    >
+      <LineSummary line={line} />
       {violation && (
         <Text variant="captionStrong" color="dangerText">
           {formatViolation(violation)}

@@ -1,60 +1,66 @@
-import type { ExpenseReportSummary } from '@parvis/core/api/expenses';
+import type { ExpenseReportSummary, QueuedExpenseReport } from '@parvis/core/api/expenses';
+import { countDaysSince, reminderDelayDays } from '@parvis/core/rules/reminders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../context/ProfileContext';
+import { labelByApprovalFlag, labelByLineFlag } from '../../config/expenses';
 import { useFormatters } from '../../lib/formatters';
-import { ApprovalStatusPill } from '../approvals/ApprovalStatusPill';
-import { Avatar } from '../Avatar';
-import { Column, Row } from '../Flex';
-import { ListCard } from '../ListCard';
+import { ApprovalCard } from '../approvals/ApprovalCard';
+import { Row } from '../Flex';
+import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 
-type Props = { report: ExpenseReportSummary; receiptUrls?: string[] };
+type Props = { report: ExpenseReportSummary; children?: ReactNode };
 
-export function ReportCard({ report, receiptUrls = [] }: Props): ReactNode {
+export function ReportCard({ report, children }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatInstant } = useFormatters();
-  const isOwn = useProfile().id === report.userId;
-  const lineCount = t('{{count}} expenses', { count: report.lineCount });
+  const { formatMoney } = useFormatters();
   return (
-    <ListCard onPress={() => navigation.navigate('ExpenseReport', { id: report.id })}>
-      <Row justify="space-between" wrap>
-        <Text variant="caption" color="mutedText">
-          {report.submittedAt
-            ? `${formatInstant(report.submittedAt, 'd MMM yyyy')} · ${lineCount}`
-            : lineCount}
-        </Text>
-        <ApprovalStatusPill request={report} />
-      </Row>
-      <Row>
-        {!isOwn && <Avatar person={report.owner} />}
-        <Column gap="none" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {report.title}
-          </Text>
-          {!isOwn && (
-            <Text variant="caption" color="secondaryText">
-              {report.owner.name}
-            </Text>
-          )}
-        </Column>
-        <Text variant="amount">{formatMoney(report.totalCents, report.currency)}</Text>
-      </Row>
-      {report.rejectReason !== null && (
-        <Text color="dangerText" numberOfLines={3}>
-          {t('Reason: {{reason}}', { reason: report.rejectReason })}
-        </Text>
-      )}
-      {receiptUrls.length > 0 && (
-        <Row>
-          {receiptUrls.map((url) => (
-            <ReceiptThumbnail key={url} url={url} />
+    <ApprovalCard
+      request={report}
+      title={report.title}
+      caption={t('{{count}} expenses', { count: report.lineCount })}
+      amount={formatMoney(report.totalCents, report.currency)}
+      onPress={() => navigation.navigate('ExpenseReport', { id: report.id })}
+    >
+      {children}
+    </ApprovalCard>
+  );
+}
+
+export function QueuedReportCard({ report }: { report: QueuedExpenseReport }): ReactNode {
+  const { t } = useTranslation();
+  const { pendingParty, submittedAt, receiptUrls } = report;
+  const dayCount = pendingParty && submittedAt ? countDaysSince(submittedAt, new Date()) : 0;
+  const flagLabels = [
+    ...report.flags.map((flag) => labelByApprovalFlag[flag]),
+    ...report.lineFlags.map((flag) => labelByLineFlag[flag]),
+  ];
+  return (
+    <ReportCard report={report}>
+      {flagLabels.length > 0 && (
+        <Row gap="xs" wrap>
+          {flagLabels.map((label) => (
+            <Pill key={label} label={t(label)} tone="warning" />
           ))}
         </Row>
       )}
-    </ListCard>
+      {(receiptUrls.length > 0 || dayCount > 0) && (
+        <Row align="flex-end" justify="space-between" wrap>
+          <Row>
+            {receiptUrls.map((url) => (
+              <ReceiptThumbnail key={url} url={url} />
+            ))}
+          </Row>
+          {dayCount > 0 && (
+            <Text variant="captionStrong" color={dayCount < reminderDelayDays ? 'mutedText' : 'dangerText'}>
+              {t('Waiting {{count}} days', { count: dayCount })}
+            </Text>
+          )}
+        </Row>
+      )}
+    </ReportCard>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
 import { Row } from '../../components/Flex';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -15,22 +16,25 @@ import type { LocalFile } from '../../lib/localFile';
 import { useTaskRunner } from '../../lib/taskRunner';
 import { radius, space } from '../../theme';
 
-type Props = { onCapture: (photo: LocalFile) => void; onClose: () => void };
+/** With `keepOpen`, the user takes photos until they close the camera. */
+type Props = { keepOpen?: boolean; onCapture: (photo: LocalFile) => unknown; onClose: () => void };
 
 /** Render it only once camera permission is granted. */
-export function CameraModal({ onCapture, onClose }: Props): ReactNode {
+export function CameraModal({ keepOpen, onCapture, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const camera = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [photoCount, setPhotoCount] = useState(0);
   const { runTask, runningTaskName, error } = useTaskRunner();
 
   async function capturePhoto(): Promise<void> {
     const picture = await camera.current?.takePictureAsync();
     if (!picture) return;
-    onCapture(await preparePhoto(picture));
-    onClose();
+    await onCapture(await preparePhoto(picture));
+    setPhotoCount(photoCount + 1);
+    if (!keepOpen) onClose();
   }
 
   return (
@@ -38,9 +42,12 @@ export function CameraModal({ onCapture, onClose }: Props): ReactNode {
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row style={styles.topBar}>
           <IconButton icon={X} color="onPrimary" label={t('Close')} onPress={onClose} />
-          <Text variant="label" color="onPrimary">
-            {t('Fit the whole receipt in the frame')}
+          <Text aria-live="polite" variant="label" color="onPrimary" grow>
+            {photoCount === 0
+              ? t('Fit the whole receipt in the frame')
+              : t('{{count}} receipts added', { count: photoCount })}
           </Text>
+          {photoCount > 0 && <Button label={t('Done')} onPress={onClose} />}
         </Row>
         <CameraView
           ref={camera}

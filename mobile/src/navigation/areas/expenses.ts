@@ -25,6 +25,22 @@ export const expenseScreens = {
     title: 'New expense',
     component: loadLazily(importArea, 'NewLineScreen'),
   },
+  NewMileage: {
+    path: 'expenses/new-mileage',
+    title: 'New expense',
+    component: loadLazily(importArea, 'NewMileageScreen'),
+  },
+  UnfiledReceipt: {
+    path: 'unfiled-receipts/:id',
+    title: 'New expense',
+    component: loadLazily(importArea, 'UnfiledReceiptScreen'),
+  },
+  ReportReview: {
+    path: 'approvals/review',
+    title: 'Quick review',
+    component: loadLazily(importArea, 'ReportReviewScreen'),
+    access: 'reviewer',
+  },
   ExpenseLine: {
     path: 'expense-lines/:id',
     title: 'Expense',

@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox, setMembership } from '../../components/Checkbox';
 import { LineCard } from '../../components/expenses/LineCard';
 import { ReportCard } from '../../components/expenses/ReportCard';
+import { FieldFrame } from '../../components/fields/FieldFrame';
 import { Column } from '../../components/Flex';
 import { NextPageState } from '../../components/NextPageState';
-import { SectionTitle } from '../../components/SectionCard';
+import { SectionCard, SectionTitle } from '../../components/SectionCard';
 import { useProfile } from '../../context/ProfileContext';
 import { useFormatters } from '../../lib/formatters';
 import { createId } from '../../lib/ids';
@@ -19,11 +20,16 @@ import {
   hasReceipt,
   isUnsent,
   type LocalLine,
+  useLineCommands,
   useLocalLines,
   useUnreportedLines,
 } from '../../services/expenseLines';
 import { useOwnReports, useReportCommands } from '../../services/expenses';
+import { useLocalReceipts, useReceiptCommands, useUnfiledReceipts } from '../../services/receiptFiling';
 import { ListPage } from '../../templates/ListPage';
+import { ReceiptPicker } from './form/ReceiptPicker';
+import { InlineChargeOffer } from './LinkOffer';
+import { UnfiledReceiptList } from './UnfiledReceiptList';
 
 type Props = { tabs: ReactNode };
 
@@ -33,6 +39,9 @@ export function DraftList({ tabs }: Props): ReactNode {
   const { company } = useProfile();
   const { formatMoney } = useFormatters();
   const { createReport, submitReport } = useReportCommands();
+  const { linkLine } = useLineCommands();
+  const { addReceipts } = useReceiptCommands();
+  const receiptQuery = useUnfiledReceipts();
   const reportQuery = useOwnReports('drafts');
   const lineQuery = useUnreportedLines();
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
@@ -44,6 +53,7 @@ export function DraftList({ tabs }: Props): ReactNode {
     lineQuery.dataUpdatedAt,
     ({ state, payload }) => state === 'failed' || !payload.fields.reportId,
   );
+  const receipts = useLocalReceipts(receiptQuery).filter(({ id }) => !lines.some((line) => line.id === id));
   const reports = reportQuery.data ?? [];
   const sentLines = lines.filter((line) => !isUnsent(line));
   const checkedLines = sentLines.filter(({ id }) => !uncheckedIds.includes(id));
@@ -68,12 +78,28 @@ export function DraftList({ tabs }: Props): ReactNode {
         onChange={(isChecked) => setUncheckedIds(setMembership(uncheckedIds, line.id, !isChecked))}
       />
     );
-    return <LineCard line={line} leading={checkbox} />;
+    const charge = line.matchingCharge;
+    const chargeOffer = charge && (
+      <InlineChargeOffer charge={charge} onLink={() => linkLine(line.id, charge.id)} />
+    );
+    return <LineCard line={line} leading={checkbox} footer={chargeOffer} />;
   }
 
   const header = (
     <>
       {tabs}
+      <SectionCard>
+        <FieldFrame
+          label={t('Add receipts')}
+          hint={t('Choose several at once. Parvis fills in the expenses.')}
+        >
+          <ReceiptPicker multiple keepCameraOpen onPick={addReceipts} />
+        </FieldFrame>
+      </SectionCard>
+      <UnfiledReceiptList
+        receipts={receipts}
+        filedCount={lines.filter(({ readFields }) => readFields.length > 0).length}
+      />
       {reports.length > 0 && (
         <Column gap="sm">
           {reports.map((report) => (
@@ -85,6 +111,10 @@ export function DraftList({ tabs }: Props): ReactNode {
       {lines.length > 0 && <SectionTitle title={t('Not in a report yet')} />}
     </>
   );
+  const partialSubmission = {
+    title: t('Submit what is ready?'),
+    message: t('{{count}} receipts are not ready and will stay in your drafts.', { count: receipts.length }),
+  };
   const emptyState = {
     icon: ReceiptText,
     title: t('No drafts'),
@@ -98,8 +128,8 @@ export function DraftList({ tabs }: Props): ReactNode {
         items={lines}
         header={header}
         renderItem={renderLine}
-        empty={reports.length === 0 ? emptyState : null}
-        onRefresh={() => Promise.all([lineQuery.refetch(), reportQuery.refetch()])}
+        empty={reports.length + receipts.length === 0 ? emptyState : null}
+        onRefresh={() => Promise.all([lineQuery.refetch(), reportQuery.refetch(), receiptQuery.refetch()])}
         addButton={{ label: t('New expense'), onPress: () => navigation.navigate('NewExpense') }}
         actions={[
           lineIds.length > 0 && {
@@ -107,7 +137,11 @@ export function DraftList({ tabs }: Props): ReactNode {
             variant: 'secondary',
             run: () => setNewReportId(createId()),
           },
-          lineIds.length > 0 && { label: t('Submit {{total}}', { total }), run: submitCheckedLines },
+          lineIds.length > 0 && {
+            label: t('Submit {{total}}', { total }),
+            confirmation: receipts.length > 0 ? partialSubmission : undefined,
+            run: submitCheckedLines,
+          },
         ]}
       />
       {newReportId !== null && (

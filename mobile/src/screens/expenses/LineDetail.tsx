@@ -20,7 +20,7 @@ export function LineDetail({ line }: Props): ReactNode {
   const { company } = useProfile();
   const { formatMoney, formatNumber, formatPlainDate } = useFormatters();
   const downloadFile = useFileDownloader();
-  const { receiptUrl, rateSource, convertedCents, billedCents } = line;
+  const { receiptUrl, rateSource, convertedCents, billedCents, trip } = line;
   return (
     <ScrollPage
       actions={[
@@ -38,6 +38,16 @@ export function LineDetail({ line }: Props): ReactNode {
         status={<LinePills line={line} />}
       >
         <DetailRow label={t('Date')} value={formatPlainDate(line.date)} />
+        {trip && (
+          <>
+            <DetailRow label={t('From', { context: 'trip' })} value={trip.origin} />
+            <DetailRow label={t('To', { context: 'trip' })} value={trip.destination} />
+            <DetailRow
+              label={t('Mileage')}
+              value={`${formatNumber(Number(trip.distanceKm))} km × ${formatNumber(Number(trip.rate))} ${line.currency}`}
+            />
+          </>
+        )}
         <DetailRow label={t('Category')} value={t(appearanceByCategory[line.category].label)} />
         <DetailRow label={t('Paid with')} value={t(labelByPaymentMethod[line.paidWith])} />
         {rateSource !== null && convertedCents !== null && (
@@ -56,7 +66,7 @@ export function LineDetail({ line }: Props): ReactNode {
           <DetailRow label={t('VAT')} value={formatMoney(line.vatCents, line.currency)} />
         )}
         {line.note !== '' && <DetailRow label={t('Note')} value={line.note} />}
-        {receiptUrl === null && <DetailRow label={t('Receipt')} value={t('None')} />}
+        {receiptUrl === null && !trip && <DetailRow label={t('Receipt')} value={t('None')} />}
       </DetailHead>
       <MatchingChargeOffer line={line} />
       {receiptUrl !== null && <ReceiptPages source={{ url: receiptUrl, pageCount: line.receiptPageCount }} />}

@@ -1,5 +1,6 @@
 export { CardTransactionScreen } from './CardTransactionScreen';
 export { ExpensesScreen } from './ExpensesScreen';
-export { LineScreen, NewLineScreen } from './LineScreen';
+export { LineScreen, NewLineScreen, NewMileageScreen, UnfiledReceiptScreen } from './LineScreen';
 export { ReportQueueScreen } from './ReportQueueScreen';
+export { ReportReviewScreen } from './ReportReviewScreen';
 export { ReportScreen } from './ReportScreen';

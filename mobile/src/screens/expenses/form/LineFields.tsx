@@ -37,6 +37,7 @@ import { useFormatters } from '../../../lib/formatters';
 import { useField } from '../../../lib/forms';
 import { useOwnCard } from '../../../services/cards';
 import type { LineValues } from './lineValues';
+import { usePrefilledField } from './prefill';
 
 const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, description: name }));
 
@@ -62,36 +63,38 @@ function ConversionNotice({
   );
 }
 
-type Props = { form: UseFormReturn<LineValues>; conversion: LineConversion };
+type Props = { form: UseFormReturn<LineValues>; conversion: LineConversion; chargeOffer: ReactNode };
 
-export function LineFields({ form, conversion }: Props): ReactNode {
+export function LineFields({ form, conversion, chargeOffer }: Props): ReactNode {
   const { t } = useTranslation();
   const { company } = useProfile();
   const today = useCompanyToday();
   const isCardholder = Boolean(useOwnCard().data?.card);
 
-  const merchant = useField(form, 'merchant', (text) => validateRequiredText(text, limits.nameLength));
-  const amount = useField(
+  const merchant = usePrefilledField(form, 'merchant', (text) =>
+    validateRequiredText(text, limits.nameLength),
+  );
+  const amount = usePrefilledField(
     form,
     'amount',
     (text, values) =>
       validateAmount(text, values.currency, validatePositiveAmount) ??
       validateLineLimit(conversion.convertedCents, company),
   );
-  const currency = useField(form, 'currency');
+  const currency = usePrefilledField(form, 'currency');
   const isForeign = currency.value !== company.currency;
   const charged = useField(form, 'charged', (text) =>
     isForeign ? validateOptionalAmount(text, company.currency, validatePositiveAmount) : null,
   );
-  const date = useField(
+  const date = usePrefilledField(
     form,
     'date',
     (value) => validatePlainDate(value) ?? validateExpenseDate(value, today),
   );
-  const category = useField(form, 'category');
+  const category = usePrefilledField(form, 'category');
   const paidWith = useField(form, 'paidWith');
   const isLinked = useField(form, 'cardTransactionId').value !== null;
-  const vat = useField(form, 'vat', (text, values) =>
+  const vat = usePrefilledField(form, 'vat', (text, values) =>
     validateOptionalAmount(text, values.currency, (cents) =>
       validateVat(cents, parseAmount(values.amount, values.currency).cents ?? Infinity),
     ),
@@ -132,6 +135,7 @@ export function LineFields({ form, conversion }: Props): ReactNode {
           </View>
         </Row>
       )}
+      {isCardholder && chargeOffer}
       <ConversionNotice conversion={conversion} currency={currency.value} />
       {isForeign && !isLinked && (
         <AmountField

@@ -4,24 +4,25 @@ import { validatePlainDate } from '@parvis/core/rules/dates';
 import { convertLine, validateLineSubmission } from '@parvis/core/rules/expenses';
 import type { CrossRate } from '@parvis/core/rules/money';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
-import { Notice } from '../../../components/Notice';
 import { SectionCard } from '../../../components/SectionCard';
 import { useCompanyToday, useProfile } from '../../../context/ProfileContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormatters } from '../../../lib/formatters';
-import { submitForm, useField } from '../../../lib/forms';
-import { useIsWide } from '../../../lib/layout';
+import { useField } from '../../../lib/forms';
+import type { LocalFile } from '../../../lib/localFile';
 import { createViolationError } from '../../../lib/requestError';
-import { isUnsent, type LocalLine, useLineCommands } from '../../../services/expenseLines';
+import type { LocalLine } from '../../../services/expenseLines';
 import { useReferenceRate } from '../../../services/rates';
+import { type LocalReceipt, useReceiptCommands } from '../../../services/receiptFiling';
 import { FormPage } from '../../../templates/FormPage';
-import { MatchingChargeOffer, MatchingLineOffer } from '../LinkOffer';
+import { MatchingChargeOffer, MatchingLineOffer, NewLineChargeOffer } from '../LinkOffer';
+import { useLineActions } from './lineActions';
 import { LineFields } from './LineFields';
+import { LineKindTabs } from './LineKindTabs';
 import {
   createEmptyValues,
   getReceiptFile,
@@ -29,9 +30,22 @@ import {
   toLineFields,
   toLineValues,
   toTransactionValues,
+  toUnfiledReceiptValue,
 } from './lineValues';
-import { ReceiptPane } from './ReceiptPane';
+import { LineWarnings } from './LineWarnings';
+import { useCategoryPrefill, useReceiptPrefill } from './prefill';
+import { ReadingStatus } from './ReadingStatus';
+import { ReceiptLayout } from './ReceiptLayout';
 import { ReceiptPicker } from './ReceiptPicker';
+
+/** Edits `line`, or else creates a line with `id`, prefilled from `transaction` or `unfiledReceipt`. */
+type Props = {
+  id: string;
+  line?: LocalLine;
+  transaction?: CardTransaction;
+  unfiledReceipt?: LocalReceipt;
+  reportId?: string;
+};
 
 const fieldBySubmissionError: Partial<Record<Violation['code'], keyof LineValues>> = {
   receipt_required: 'receipt',
@@ -47,14 +61,16 @@ function useLineRate({ currency, date }: LineValues, line: LocalLine | undefined
   return savedRate ?? data?.referenceRate ?? null;
 }
 
-function useInitialValues(line: LocalLine | undefined, transaction: CardTransaction | undefined): LineValues {
+function useInitialValues({ line, transaction, unfiledReceipt }: Props): LineValues {
   const { currency } = useProfile().company;
   const { language } = useFormatters();
   const today = useCompanyToday();
   if (line) return toLineValues(line, currency, language);
-  return transaction
-    ? toTransactionValues(transaction, currency, language)
-    : createEmptyValues(currency, today);
+  if (transaction) return toTransactionValues(transaction, currency, language);
+  return {
+    ...createEmptyValues(currency, today),
+    receipt: unfiledReceipt ? toUnfiledReceiptValue(unfiledReceipt) : null,
+  };
 }
 
 /** Updates the fields that a card transaction sets, when it settles or is linked while the form is open. */
@@ -72,104 +88,89 @@ function useChargeSync(
   }, [resetField, cardTransactionId, amount, currency, charged]);
 }
 
-/** Edits `line`, or else creates a line with `id`, prefilled from `transaction` if one is given. */
-type Props = { id: string; line?: LocalLine; transaction?: CardTransaction; reportId?: string };
-
-export function LineForm({ id, line, transaction, reportId }: Props): ReactNode {
+export function LineForm(props: Props): ReactNode {
+  const { id, line, transaction, unfiledReceipt, reportId } = props;
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const { company } = useProfile();
-  const { formatMoney, formatViolation } = useFormatters();
+  const { formatMoney, language } = useFormatters();
   const showToast = useToast();
-  const isWide = useIsWide();
-  const { saveLine, deleteLine, submitLine } = useLineCommands();
-  const wasSaved = useRef(line !== undefined);
+  const { addReceipts } = useReceiptCommands();
 
-  const initialValues = useInitialValues(line, transaction);
+  const initialValues = useInitialValues(props);
   const form = useForm({ defaultValues: initialValues });
+  const { isDirty } = form.formState;
   useChargeSync(form, initialValues);
   const receipt = useField(form, 'receipt');
   const values = useWatch({ control: form.control }) as LineValues;
+  const readingState = useReceiptPrefill(form, values);
+  useCategoryPrefill(form, values);
+
   const fields = toLineFields(values, company.currency);
   const referenceRate = useLineRate(values, line);
   const conversion = convertLine({ ...fields, referenceRate }, company.currency);
+  const origin = transaction ? 'transaction' : unfiledReceipt && 'receipt';
+  const isBlankLine = !line && !origin;
+  const actions = useLineActions(form, {
+    id,
+    line,
+    origin,
+    content: { fields: { ...fields, reportId }, referenceRate },
+    file: getReceiptFile(values.receipt),
+    assertSubmittable() {
+      const violation = validateLineSubmission(
+        { ...conversion, hasReceipt: values.receipt !== null },
+        company,
+      );
+      if (violation) throw createViolationError(violation, fieldBySubmissionError[violation.code]);
+    },
+  });
 
-  async function enqueueLine(): Promise<void> {
-    const isNew = !line || (isUnsent(line) && line.entry?.payload.isNew === true);
-    await saveLine(
-      id,
-      { fields: { ...fields, reportId }, isNew, isEdited: wasSaved.current, referenceRate },
-      getReceiptFile(values.receipt),
-    );
-    wasSaved.current = true;
+  /** Several files become a list in Drafts. A form that holds typed input keeps the first one. */
+  async function handlePick([firstFile, ...otherFiles]: LocalFile[]): Promise<void> {
+    if (!firstFile) return;
+    if (otherFiles.length > 0 && !isDirty) {
+      await addReceipts([firstFile, ...otherFiles]);
+      return navigation.popTo('Main', { screen: 'Expenses', params: { stage: 'drafts' } });
+    }
+    receipt.onChange({ file: firstFile });
+    await addReceipts(otherFiles);
+    if (otherFiles.length > 0)
+      showToast(t('{{count}} more receipts are in your drafts', { count: otherFiles.length }));
   }
 
-  async function handleSave(): Promise<void> {
-    await enqueueLine();
-    showToast(t('Expense saved'));
-    if (line || transaction || reportId) navigation.goBack();
-    else navigation.popTo('Main', { screen: 'Expenses', params: { stage: 'drafts' } });
-  }
-
-  async function handleSubmit(): Promise<void> {
-    const violation = validateLineSubmission({ ...conversion, hasReceipt: values.receipt !== null }, company);
-    if (violation) throw createViolationError(violation, fieldBySubmissionError[violation.code]);
-    await enqueueLine();
-    navigation.replace('ExpenseReport', { id: await submitLine(id) });
+  function linkCharge(charge: CardTransaction): void {
+    form.setValue('cardTransactionId', charge.id);
+    form.setValue('paidWith', 'card');
+    form.setValue('charged', toTransactionValues(charge, company.currency, language).charged);
   }
 
   const receiptHint = t('Needed to submit more than {{amount}}.', {
     amount: formatMoney(company.receiptThresholdCents, company.currency),
   });
   return (
-    <View style={[styles.screen, isWide && styles.sideBySide]}>
-      {receipt.value && <ReceiptPane receipt={receipt.value} onRemove={() => receipt.onChange(null)} />}
-      <FormPage
-        isDirty={form.formState.isDirty}
-        actions={[
-          line !== undefined && {
-            label: t('Delete'),
-            variant: 'danger',
-            worksOffline: isUnsent(line) && line.entry?.payload.isNew,
-            confirmation: { title: t('Delete this expense?'), message: t('This cannot be undone.') },
-            run: () => deleteLine(line).then(() => navigation.goBack()),
-          },
-          {
-            label: t('Save'),
-            variant: reportId ? 'primary' : 'secondary',
-            worksOffline: true,
-            run: () => submitForm(form, handleSave),
-          },
-          !reportId && { label: t('Submit'), run: () => submitForm(form, handleSubmit) },
-        ]}
-      >
-        {line?.flags.includes('charge_reversed') && (
-          <Notice tone="danger" message={formatViolation({ code: 'line_charge_reversed' })} />
-        )}
-        {line?.flags.includes('matches_card_charge') && (
-          <Notice
-            tone="warning"
-            message={t(
-              'Your company card paid the same amount around this date. Your reviewers will see this too.',
-            )}
-          />
-        )}
+    <ReceiptLayout receipt={receipt.value} onRemove={() => receipt.onChange(null)}>
+      <FormPage isDirty={isDirty} actions={actions}>
+        {isBlankLine && !receipt.value && <LineKindTabs screenName="NewExpense" reportId={reportId} />}
+        <ReadingStatus state={readingState} />
+        {line && <LineWarnings flags={line.flags} />}
         {line && <MatchingChargeOffer line={line} />}
         {transaction && <MatchingLineOffer transaction={transaction} />}
         {!receipt.value && (
           <SectionCard>
             <FieldFrame label={t('Receipt')} error={receipt.error} hint={receiptHint}>
-              <ReceiptPicker onPick={([file]) => file && receipt.onChange({ file })} />
+              <ReceiptPicker multiple={isBlankLine && !reportId} onPick={handlePick} />
             </FieldFrame>
           </SectionCard>
         )}
-        <LineFields form={form} conversion={conversion} />
+        <LineFields
+          form={form}
+          conversion={conversion}
+          chargeOffer={
+            !line && !values.cardTransactionId && <NewLineChargeOffer line={fields} onLink={linkCharge} />
+          }
+        />
       </FormPage>
-    </View>
+    </ReceiptLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  sideBySide: { flexDirection: 'row' },
-});

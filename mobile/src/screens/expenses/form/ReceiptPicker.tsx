@@ -6,20 +6,35 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../components/ActionBar';
 import { Notice } from '../../../components/Notice';
-import { pickDocuments, pickPhotos } from '../../../lib/filePickers';
+import { useToast } from '../../../context/ToastContext';
+import { type FileSelection, selectDocuments, selectPhotos } from '../../../lib/filePickers';
 import type { LocalFile } from '../../../lib/localFile';
 import { CameraModal } from '../../../modals/expenses/CameraModal';
 
-type Props = { onPick: (files: LocalFile[]) => void };
+const maxPhotoCount = 30;
 
-export function ReceiptPicker({ onPick }: Props): ReactNode {
+type Props = { multiple: boolean; keepCameraOpen?: boolean; onPick: (files: LocalFile[]) => Promise<void> };
+
+export function ReceiptPicker({ multiple, keepCameraOpen, onPick }: Props): ReactNode {
   const { t } = useTranslation();
+  const showToast = useToast();
   const [, requestCameraPermission] = useCameraPermissions({ get: false });
   const [cameraState, setCameraState] = useState<'closed' | 'open' | 'denied'>('closed');
 
   async function openCamera(): Promise<void> {
     const { granted } = await requestCameraPermission();
     setCameraState(granted ? 'open' : 'denied');
+  }
+
+  async function handleSelection({ files, errors }: FileSelection): Promise<void> {
+    const [firstError] = errors;
+    if (firstError && files.length === 0) throw firstError;
+    await onPick(files);
+    // A toast, since accepting the other files may have unmounted this picker.
+    if (firstError)
+      showToast(
+        t('{{count}} files were left out. {{reason}}', { count: errors.length, reason: firstError.message }),
+      );
   }
 
   const sourceAction = { variant: 'secondary', worksOffline: true } as const;
@@ -29,12 +44,17 @@ export function ReceiptPicker({ onPick }: Props): ReactNode {
         compact
         actions={[
           { ...sourceAction, label: t('Camera'), icon: Camera, run: openCamera },
-          { ...sourceAction, label: t('Gallery'), icon: Images, run: () => pickPhotos().then(onPick) },
+          {
+            ...sourceAction,
+            label: t('Gallery'),
+            icon: Images,
+            run: () => selectPhotos(multiple ? maxPhotoCount : 1).then(handleSelection),
+          },
           {
             ...sourceAction,
             label: 'PDF',
             icon: FileText,
-            run: () => pickDocuments(['application/pdf']).then(onPick),
+            run: () => selectDocuments(['application/pdf'], multiple).then(handleSelection),
           },
         ]}
       />
@@ -45,7 +65,11 @@ export function ReceiptPicker({ onPick }: Props): ReactNode {
         />
       )}
       {cameraState === 'open' && (
-        <CameraModal onCapture={(photo) => onPick([photo])} onClose={() => setCameraState('closed')} />
+        <CameraModal
+          keepOpen={keepCameraOpen}
+          onCapture={(photo) => onPick([photo])}
+          onClose={() => setCameraState('closed')}
+        />
       )}
     </>
   );

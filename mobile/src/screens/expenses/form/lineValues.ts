@@ -1,11 +1,24 @@
 import type { CardTransaction } from '@parvis/core/api/cards';
 import { formatAmountInput, parseAmount } from '@parvis/core/rules/amounts';
-import type { ExpenseCategory, PaymentMethod } from '@parvis/core/rules/expenses';
+import {
+  defaultCategory,
+  type ExpenseCategory,
+  type PaymentMethod,
+  type ReadableField,
+} from '@parvis/core/rules/expenses';
 import type { Language } from '@parvis/core/rules/language';
 import type { LocalFile } from '../../../lib/localFile';
 import { getUnsentReceipt, type LinePayload, type LocalLine } from '../../../services/expenseLines';
+import type { LocalReceipt } from '../../../services/receiptFiling';
+import type { ReadValueName } from './readValues';
 
-export type ReceiptValue = { file: LocalFile } | { url: string; pageCount: number } | null;
+/** A stored file has a `fileId` while it is not attached to the line yet. */
+export type ReceiptValue = { file: LocalFile } | { url: string; pageCount: number; fileId?: string } | null;
+
+export type PrefillName = ReadValueName | 'category';
+
+/** Prefilling never changes a value whose source is `user`. A default value has no source. */
+type ValueSource = 'user' | 'receipt' | 'history';
 
 /** Amounts are held as typed. */
 export type LineValues = {
@@ -20,6 +33,7 @@ export type LineValues = {
   note: string;
   paidWith: PaymentMethod;
   cardTransactionId: string | null;
+  sourceByField: Partial<Record<PrefillName, ValueSource>>;
 };
 
 export function createEmptyValues(currency: string, date: string): LineValues {
@@ -30,11 +44,12 @@ export function createEmptyValues(currency: string, date: string): LineValues {
     currency,
     charged: '',
     date,
-    category: 'other',
+    category: defaultCategory,
     vat: '',
     note: '',
     paidWith: 'own',
     cardTransactionId: null,
+    sourceByField: {},
   };
 }
 
@@ -51,10 +66,26 @@ export function toTransactionValues(
     charged: formatAmountInput(billedCents, companyCurrency, language),
     paidWith: 'card',
     cardTransactionId: id,
+    sourceByField: { merchant: 'user', date: 'user' },
   };
 }
 
-function getReceiptValue(line: LocalLine): ReceiptValue {
+export function toUnfiledReceiptValue({
+  entry,
+  receiptId,
+  receiptUrl,
+  receiptPageCount,
+}: LocalReceipt): ReceiptValue {
+  if (entry?.file && entry.state !== 'sent') return { file: entry.file };
+  return { url: receiptUrl, pageCount: receiptPageCount, fileId: receiptId };
+}
+
+function getValueSource(line: LocalLine, field: ReadableField): ValueSource | undefined {
+  if (line[field] === null) return undefined;
+  return line.readFields.includes(field) ? 'receipt' : 'user';
+}
+
+export function getReceiptValue(line: LocalLine): ReceiptValue {
   const file = getUnsentReceipt(line);
   if (file) return { file };
   return line.receiptUrl === null ? null : { url: line.receiptUrl, pageCount: line.receiptPageCount };
@@ -72,6 +103,14 @@ export function toLineValues(line: LocalLine, companyCurrency: string, language:
     paidWith,
     cardTransactionId,
     receipt: getReceiptValue(line),
+    sourceByField: {
+      merchant: getValueSource(line, 'merchant'),
+      amount: getValueSource(line, 'amountCents'),
+      currency: getValueSource(line, 'currency'),
+      date: getValueSource(line, 'date'),
+      vat: getValueSource(line, 'vatCents'),
+      category: 'user',
+    },
     amount: formatAmountInput(line.amountCents, currency, language),
     charged: chargedCents === null ? '' : formatAmountInput(chargedCents, companyCurrency, language),
     vat: vatCents === null ? '' : formatAmountInput(vatCents, currency, language),
@@ -80,6 +119,11 @@ export function toLineValues(line: LocalLine, companyCurrency: string, language:
 
 export function getReceiptFile(receipt: ReceiptValue): LocalFile | null {
   return receipt && 'file' in receipt ? receipt.file : null;
+}
+
+/** Returns the id of a receipt that is not attached to the line yet. */
+export function getReceiptId(receipt: ReceiptValue): string | undefined {
+  return receipt && 'file' in receipt ? receipt.file.id : receipt?.fileId;
 }
 
 type LineFields = LinePayload['fields'] & { chargedCents: number | null };
@@ -98,6 +142,6 @@ export function toLineFields(values: LineValues, companyCurrency: string): LineF
     vatCents: parseAmount(values.vat, currency).cents,
     chargedCents: currency === companyCurrency ? null : parseAmount(values.charged, companyCurrency).cents,
     // `undefined` keeps the receipt that the server already has.
-    receiptId: receipt && getReceiptFile(receipt)?.id,
+    receiptId: receipt && getReceiptId(receipt),
   };
 }

@@ -6,11 +6,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ReceiptPages } from '../../../components/expenses/ReceiptPages';
 import { IconButton } from '../../../components/IconButton';
 import { IconRow } from '../../../components/IconRow';
-import { Notice } from '../../../components/Notice';
 import { createStyleHook } from '../../../context/PreferencesContext';
 import { useIsWide } from '../../../lib/layout';
 import type { LocalFile } from '../../../lib/localFile';
-import { isRejection } from '../../../lib/requestError';
 import { useFileUpload } from '../../../services/files';
 import { radius, sizes, space } from '../../../theme';
 import type { ReceiptValue } from './lineValues';
@@ -18,13 +16,7 @@ import type { ReceiptValue } from './lineValues';
 function LocalReceipt({ file }: { file: LocalFile }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: storedFile, error } = useFileUpload(file);
-  if (error && isRejection(error))
-    return (
-      <View style={styles.message}>
-        <Notice tone="danger" message={error.message} />
-      </View>
-    );
+  const { data: storedFile } = useFileUpload(file);
   if (file.contentType.startsWith('image/')) return <ReceiptPages source={{ localUri: file.uri }} />;
   // Phones have no PDF view, so the server renders the pages.
   if (storedFile) return <ReceiptPages source={storedFile} />;
@@ -39,27 +31,45 @@ function LocalReceipt({ file }: { file: LocalFile }): ReactNode {
   );
 }
 
-type Props = { receipt: NonNullable<ReceiptValue>; onRemove: () => void };
+type Props = { receipt: ReceiptValue; onRemove?: () => void; children: ReactNode };
 
-/** Stays in view, beside or above the fields, and scrolls on its own. */
-export function ReceiptPane({ receipt, onRemove }: Props): ReactNode {
+/** Keeps `receipt` in view, beside or above `children`, in a pane that scrolls on its own. */
+export function ReceiptLayout({ receipt, onRemove, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   return (
-    <View style={[styles.pane, isWide ? styles.sidePane : styles.topPane]}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {'file' in receipt ? <LocalReceipt file={receipt.file} /> : <ReceiptPages source={receipt} />}
-      </ScrollView>
-      <View style={styles.removeButton}>
-        <IconButton icon={Trash2} color="dangerText" label={t('Remove the receipt')} onPress={onRemove} />
-      </View>
+    <View style={[styles.screen, isWide && styles.sideBySide]}>
+      {receipt && (
+        <View style={[styles.pane, isWide ? styles.sidePane : styles.topPane]}>
+          <ScrollView
+            key={'file' in receipt ? receipt.file.id : receipt.url}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          >
+            {'file' in receipt ? <LocalReceipt file={receipt.file} /> : <ReceiptPages source={receipt} />}
+          </ScrollView>
+          {onRemove && (
+            <View style={styles.removeButton}>
+              <IconButton
+                icon={Trash2}
+                color="dangerText"
+                label={t('Remove the receipt')}
+                onPress={onRemove}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      {children}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
+    screen: { flex: 1 },
+    sideBySide: { flexDirection: 'row' },
     pane: { borderColor: colors.border, backgroundColor: colors.surface },
     topPane: { height: '32%', borderBottomWidth: 1 },
     sidePane: { flex: 1, borderEndWidth: 1 },
