@@ -7,7 +7,8 @@ import { PreferencesProvider } from '../src/context/PreferencesContext';
 import { useField } from '../src/lib/forms';
 import { FormModal } from '../src/templates/FormModal';
 
-const testOnIos = Platform.OS === 'ios' ? test : test.skip;
+// Only iOS has to wait, so both presets run these as iOS.
+jest.replaceProperty(Platform, 'OS', 'ios');
 
 function NameModal({ onClose }) {
   const form = useForm({ defaultValues: { name: '' } });
@@ -23,7 +24,7 @@ async function pressButtons(names: string[]) {
   await act(() => jest.runOnlyPendingTimersAsync());
 }
 
-testOnIos('a discarded form closes only after its confirmation has closed', async () => {
+test('a discarded form closes only after its confirmation has closed', async () => {
   const onClose = jest.fn(() => screen.queryAllByText('Discard your changes?').length);
   render(<NameModal onClose={onClose} />, { wrapper: PreferencesProvider });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Lunch club');
@@ -31,7 +32,7 @@ testOnIos('a discarded form closes only after its confirmation has closed', asyn
   expect(onClose).toHaveReturnedWith(0);
 });
 
-testOnIos('a menu action runs only after its confirmation has closed', async () => {
+test('a menu action runs only after its confirmation has closed', async () => {
   const run = jest.fn(() => screen.queryAllByText('Delete this?').length);
   const confirmation = { title: 'Delete this?', message: 'This cannot be undone.' };
   render(<RowMenu title="Lunch club" actions={[{ label: 'Delete', confirmation, run }]} />, {

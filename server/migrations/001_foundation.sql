@@ -119,7 +119,7 @@ create table sign_in_codes (
   salt bytea,
   code_hash bytea,
   wrong_try_count integer not null default 0,
-  -- Epoch milliseconds within the last hour.
+  -- Epoch milliseconds within the last day.
   issue_times jsonb not null default '[]',
   failure_times jsonb not null default '[]',
   updated_at timestamptz not null,

@@ -30,8 +30,7 @@ test('closing twenty reports from Home, with all three files, takes at most 8 ta
     window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
   });
 
-  await getButton(page, 'Menu').click();
-  await getText(page, 'Payouts').click();
+  await getButton(page, 'To pay: 20').click();
   await getButton(page, 'Create run').click();
   expect(await downloadFile(page, 'Bank file', 'Download')).toBe('run-1-transfers.xml');
   expect(await downloadFile(page, 'Payroll sheet', 'XLSX')).toBe('run-1-payroll.xlsx');

@@ -34,6 +34,10 @@ const recordQueryByPrefix = {
   pools: 'select id, owner_id as user_id from pools order by deadline desc',
   posts: `select id from posts where type = 'product' and status = 'published'`,
   rides: 'select id, driver_id as user_id from rides order by depart_at desc',
+  'unfiled-receipts': `with receipt as (
+    insert into unfiled_receipts (id, user_id, receipt_id, status)
+    select gen_random_uuid(), user_id, receipt_id, 'incomplete' from expense_lines where receipt_id is not null limit 1
+    returning id, user_id) select * from receipt`,
   surveys: `select id from surveys where status = 'open' order by closes_at desc`,
 };
 

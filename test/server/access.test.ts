@@ -4,7 +4,7 @@ import { startSuiteServer } from '../support/suiteServer';
 import { accessCases } from './access/cases';
 
 const server = await startSuiteServer();
-const { hr: otherCompanyHr } = await server.createTeam();
+const { hr: otherCompanyHr } = await server.seedTeam();
 
 const publicKeys = ['POST /auth/code', 'POST /auth/verify'];
 const statusForUnrelatedUser = { privateRecord: 404, ownedRecord: 403 };
@@ -15,7 +15,7 @@ test('every endpoint but sign-in has an access case', () => {
 
 describe.each(Object.keys(accessCases))('%s', (key) => {
   test('serves its caller and nobody who lacks access', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { scope, caller, marker, ...input } = await accessCases[key](team, server);
     const unrelatedUsers = [team.colleague, team.otherManager];
     const usersLackingRole = { member: [], reviewer: [team.colleague], hr: unrelatedUsers }[

@@ -30,7 +30,7 @@ async function getAdvanceLimit(owner) {
 }
 
 async function createTeamWithSalary(salaryCents) {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await setSalary(team.hr, team.employee, salaryCents);
   return team;
 }
@@ -59,7 +59,7 @@ describe('limits', () => {
     [{ amountCents: 10_000_01 }, 'loan_over_limit'],
     [{ reason: ' ' }, 'value_required'],
   ])('%j is refused with %s', async (overrides, code) => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await expect(submitAdvance(employee, overrides)).rejects.toMatchObject({ status: 422, code });
   });
 
@@ -78,7 +78,7 @@ describe('limits', () => {
   });
 
   test('the loan ceiling is checked again at final approval', async () => {
-    const { employee, manager, hr } = await server.createTeam();
+    const { employee, manager, hr } = await server.seedTeam();
     const request = await approveAdvance(manager, await submitAdvance(employee));
     await hr.call('PATCH /company', { body: { loanCeilingCents: 100_00 } });
     await expect(approveAdvance(hr, request)).rejects.toMatchObject({ code: 'advance_no_longer_eligible' });
@@ -89,7 +89,7 @@ describe('privacy', () => {
   test.each([1500_00, null])(
     'a manager’s final approval is refused without a figure after the salary becomes %s',
     async (salaryCents) => {
-      const { hr, manager } = await server.createTeam();
+      const { hr, manager } = await server.seedTeam();
       await hr.call('PATCH /users/:id', {
         params: { id: hr.id },
         body: { managerId: manager.id, monthlyNetSalaryCents: 2000_00 },
@@ -112,7 +112,7 @@ describe('privacy', () => {
   });
 
   test('the reviewer’s notification holds neither the amount nor the reason', async () => {
-    const { employee, manager } = await server.createTeam();
+    const { employee, manager } = await server.seedTeam();
     await submitAdvance(employee);
     expect(await server.runSql(manager, 'select user_id, params from notifications')).toEqual([
       { userId: manager.id, params: { ownerName: 'Emma Laurent', actorName: 'Emma Laurent' } },
@@ -120,7 +120,7 @@ describe('privacy', () => {
   });
 
   test('a manager does not see how a loan is being repaid', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     expect(await getAdvance(team.manager, await createPaidAdvance(team))).toMatchObject({
       outstandingCents: null,
       instalments: [],
@@ -128,14 +128,14 @@ describe('privacy', () => {
   });
 
   test('a manager cannot filter by what is still owed', async () => {
-    const { manager } = await server.createTeam();
+    const { manager } = await server.seedTeam();
     await expect(
       manager.call('GET /advance-requests/queue', { query: { queue: 'history', outstanding: true } }),
     ).rejects.toMatchObject({ status: 403 });
   });
 
   test('a withdrawn request is hidden from HR', async () => {
-    const { employee, hr } = await server.createTeam();
+    const { employee, hr } = await server.seedTeam();
     const request = await withdrawAdvance(employee, await submitAdvance(employee));
     await expect(getAdvance(hr, request)).rejects.toMatchObject({ status: 404 });
   });
@@ -143,7 +143,7 @@ describe('privacy', () => {
 
 describe('one open request', () => {
   test('two simultaneous requests leave one open', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const results = await Promise.allSettled([submitAdvance(employee), submitAdvance(employee)]);
     expect(results.map((result) => result.reason?.code ?? result.value.status).sort()).toEqual([
       'advance_already_open',
@@ -153,13 +153,13 @@ describe('one open request', () => {
   });
 
   test('a repeated create returns the same request', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const id = randomUUID();
     expect(await submitAdvance(employee, { id })).toEqual(await submitAdvance(employee, { id }));
   });
 
   test('an approved request is still open', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedAdvance(team);
     await expect(submitAdvance(team.employee)).rejects.toMatchObject({ code: 'advance_already_open' });
   });
@@ -170,7 +170,7 @@ describe('one open request', () => {
     ['paid', createPaidAdvance],
   ])('a %s request', (status, createClosedAdvance) => {
     test('is final', async () => {
-      const team = await server.createTeam();
+      const team = await server.seedTeam();
       expect(await getAdvance(team.employee, await createClosedAdvance(team))).toMatchObject({
         status,
         actions: [],
@@ -178,7 +178,7 @@ describe('one open request', () => {
     });
 
     test('allows a new one', async () => {
-      const team = await server.createTeam();
+      const team = await server.seedTeam();
       await createClosedAdvance(team);
       expect(await submitAdvance(team.employee)).toMatchObject({ status: 'submitted' });
     });
@@ -187,12 +187,12 @@ describe('one open request', () => {
 
 describe('approval', () => {
   test('each step is in the history', async () => {
-    const { history } = await createPaidAdvance(await server.createTeam());
+    const { history } = await createPaidAdvance(await server.seedTeam());
     expect(history.map(({ kind }) => kind)).toEqual(['submitted', 'manager_approved', 'approved', 'paid']);
   });
 
   test('a request cannot be withdrawn after a decision', async () => {
-    const { employee, manager } = await server.createTeam();
+    const { employee, manager } = await server.seedTeam();
     const request = await approveAdvance(manager, await submitAdvance(employee));
     await expect(withdrawAdvance(employee, request)).rejects.toMatchObject({
       code: 'request_not_withdrawable',
@@ -200,12 +200,12 @@ describe('approval', () => {
   });
 
   test('HR cannot decide their own request', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(approveAdvance(hr, await submitAdvance(hr))).rejects.toMatchObject({ code: 'own_request' });
   });
 
   test('a change to one’s own salary is flagged on the next request', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await setSalary(hr, hr, 9000_00);
     expect(await submitAdvance(hr, getAdvanceFields(4000_00))).toMatchObject({
       flags: ['own_salary_changed'],
@@ -213,7 +213,7 @@ describe('approval', () => {
   });
 
   test('a request cannot be approved as an expense report', async () => {
-    const { employee, manager } = await server.createTeam();
+    const { employee, manager } = await server.seedTeam();
     const { id, version } = await submitAdvance(employee);
     await expect(
       manager.call('POST /expense-reports/:id/approve', { params: { id }, body: { version } }),

@@ -14,7 +14,7 @@ async function formatLatestEntry(hr, language = 'en') {
 }
 
 test('an entry names its actor and the person concerned', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await setSalary(hr, employee, 2000_00);
   expect((await listAuditEntries(hr))[0]).toMatchObject({
     action: 'salary_changed',
@@ -24,38 +24,38 @@ test('an entry names its actor and the person concerned', async () => {
 });
 
 test('a change of salary reads as two amounts', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await setSalary(hr, employee, 2000_00);
   await setSalary(hr, employee, 2150_50);
   expect(await formatLatestEntry(hr)).toEqual(['Monthly net salary: €2,000.00 → €2,150.50']);
 });
 
 test('a change of manager reads as two names', async () => {
-  const { hr, employee, otherManager } = await server.createTeam();
+  const { hr, employee, otherManager } = await server.seedTeam();
   await updateUser(hr, employee, { managerId: otherManager.id });
   expect(await formatLatestEntry(hr)).toEqual(['Manager: Max Keller → Olga Novak']);
 });
 
 test('a change of role reads in French', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await updateUser(hr, employee, { role: 'hr' });
   expect(await formatLatestEntry(hr, 'fr')).toEqual(['Rôle\u00a0: Salarié → Responsable RH']);
 });
 
 test('a decision shows no id', async () => {
-  const { hr, manager, employee } = await server.createTeam();
+  const { hr, manager, employee } = await server.seedTeam();
   await approveReport(manager, await createSubmittedReport(employee));
   expect(await formatLatestEntry(hr)).toEqual(['Subject: Expense report']);
 });
 
 test('the kind filter keeps only that kind’s actions', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await setSalary(hr, employee, 2000_00);
   expect(await listAuditEntries(hr, { kind: 'salaries' })).toMatchObject([{ action: 'salary_changed' }]);
 });
 
 test('the person filter matches the actor and the person concerned', async () => {
-  const { hr, manager, employee } = await server.createTeam();
+  const { hr, manager, employee } = await server.seedTeam();
   await approveReport(manager, await createSubmittedReport(employee));
   expect(await listAuditEntries(hr, { userId: manager.id })).toMatchObject([
     { action: 'request_approved' },
@@ -64,13 +64,13 @@ test('the person filter matches the actor and the person concerned', async () =>
 });
 
 test('a change to one’s own record is listed once', async () => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   await setSalary(hr, hr, 2000_00);
   expect(await listAuditEntries(hr, { kind: 'salaries', userId: hr.id })).toHaveLength(1);
 });
 
 test('the date filters include whole days in the company’s time zone', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   const times = [
     '2026-03-09T22:59:00Z',
     '2026-03-09T23:00:00Z',
@@ -86,7 +86,7 @@ test('the date filters include whole days in the company’s time zone', async (
 });
 
 test('pages neither skip nor repeat entries that share a time', async () => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   const entries = [];
   let cursor;
   do {
@@ -98,6 +98,6 @@ test('pages neither skip nor repeat entries that share a time', async () => {
 });
 
 test.each(['abcd', randomUUID()])('an unknown cursor is refused (%#)', async (cursor) => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   await expect(listAuditEntries(hr, { cursor })).rejects.toMatchObject({ code: 'cursor_invalid' });
 });

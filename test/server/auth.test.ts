@@ -25,14 +25,14 @@ function guessWrongCodes(email: string, guessCount: number) {
 
 describe('sign-in codes', () => {
   test('a mailed code gives a working token and the profile', async () => {
-    const { manager } = await server.createTeam();
+    const { manager } = await server.seedTeam();
     const { token, user } = await verifyCode(manager.email, await receiveCode(manager.email));
     expect(user).toMatchObject({ name: 'Max Keller', role: 'manager' });
     expect(await new HttpClient(server.url, token).call('GET /me')).toEqual(user);
   });
 
   test('an address is trimmed and compared without case', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const { user } = await verifyCode(` ${employee.email.toUpperCase()} `, await receiveCode(employee.email));
     expect(user.id).toBe(employee.id);
   });
@@ -45,7 +45,7 @@ describe('sign-in codes', () => {
   });
 
   test('an unknown or deactivated address gets a member’s answer and no mail', async () => {
-    const { hr, employee, domain } = await server.createTeam();
+    const { hr, employee, domain } = await server.seedTeam();
     await hr.call('POST /users/:id/deactivate', { params: { id: employee.id } });
     const answers = [await requestCode(`nobody@${domain}`), await requestCode(employee.email)];
     const [, memberAnswer] = await Promise.all([server.inbox.waitForCode(hr.email), requestCode(hr.email)]);
@@ -54,7 +54,7 @@ describe('sign-in codes', () => {
   });
 
   test('a code goes by SMS to a person who has a phone number', async () => {
-    const user = await (await server.createTeam()).addUser('Pia Berg', { phone: '+33 6 39 98 00 01' });
+    const user = await (await server.seedTeam()).addUser('Pia Berg', { phone: '+33 6 39 98 00 01' });
     const [code] = await Promise.all([
       server.inbox.waitForCode('+33 6 39 98 00 01'),
       requestCode(user.email, 'sms'),
@@ -63,7 +63,7 @@ describe('sign-in codes', () => {
   });
 
   test('a code works once, also when presented concurrently', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await receiveCode(employee.email);
     const results = await Promise.allSettled(
       Array.from({ length: 5 }, () => verifyCode(employee.email, code)),
@@ -72,7 +72,7 @@ describe('sign-in codes', () => {
   });
 
   test('a code expires after ten minutes', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await receiveCode(employee.email);
     server.clock.advanceTime(10 * millisecondsPerMinute);
     await expect(verifyCode(employee.email, code)).rejects.toMatchObject({
@@ -85,7 +85,7 @@ describe('sign-in codes', () => {
     [4, 200],
     [5, 401],
   ])('after %i wrong tries the right code gets %i', async (guessCount, expectedStatus) => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await receiveCode(employee.email);
     await guessWrongCodes(employee.email, guessCount);
     expect(
@@ -95,7 +95,7 @@ describe('sign-in codes', () => {
   });
 
   test('the eleventh code in an hour gets a 429 that gives the wait', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await Promise.all(Array.from({ length: 10 }, () => requestCode(employee.email)));
     await expect(requestCode(employee.email)).rejects.toMatchObject({
       status: 429,
@@ -104,7 +104,7 @@ describe('sign-in codes', () => {
   });
 
   test('twenty failures block the address for an hour', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await guessWrongCodes(employee.email, 20);
     await expect(verifyCode(employee.email, '123456')).rejects.toMatchObject({ status: 429 });
     server.clock.advanceTime(millisecondsPerHour);
@@ -113,8 +113,18 @@ describe('sign-in codes', () => {
     );
   });
 
+  test('fifty failures block the address for a day', async () => {
+    const { employee } = await server.seedTeam();
+    for (const guessCount of [20, 20, 10]) {
+      await guessWrongCodes(employee.email, guessCount);
+      server.clock.advanceTime(2 * millisecondsPerHour);
+    }
+    await server.runJobs(employee);
+    await expect(requestCode(employee.email)).rejects.toMatchObject({ status: 429 });
+  });
+
   test('signing in clears the failure count', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await guessWrongCodes(employee.email, 19);
     await verifyCode(employee.email, await receiveCode(employee.email));
     await guessWrongCodes(employee.email, 2);
@@ -124,14 +134,14 @@ describe('sign-in codes', () => {
 
 describe('sessions', () => {
   test('a token is stored only as a hash', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const rows = await server.runSql(employee, 'select * from sessions where user_id = $1', [employee.id]);
     expect(rows).toHaveLength(1);
     expect(JSON.stringify(rows)).not.toContain(employee.token);
   });
 
   test('a token expires after thirty days', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     server.clock.advanceTime(30 * millisecondsPerDay);
     await expect(employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
   });
@@ -143,7 +153,7 @@ describe('sessions', () => {
       ({ employee, hr }) => hr.call('POST /users/:id/deactivate', { params: { id: employee.id } }),
     ],
   ])('%s ends the token and closes its socket', async (_name, endSession) => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const socket = await openTestSocket(team.employee);
     await endSession(team);
     await expect.poll(() => socket.connected).toBe(false);
@@ -151,7 +161,7 @@ describe('sessions', () => {
   });
 
   test('a change of address ends the user’s sessions', async () => {
-    const { hr, employee, domain } = await server.createTeam();
+    const { hr, employee, domain } = await server.seedTeam();
     await hr.call('PATCH /users/:id', { params: { id: employee.id }, body: { email: `new@${domain}` } });
     await expect(employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
   });
@@ -161,7 +171,7 @@ describe('sessions', () => {
   });
 
   test('a change of role applies to an existing session', async () => {
-    const { hr, addUser } = await server.createTeam();
+    const { hr, addUser } = await server.seedTeam();
     const formerHr = await addUser('Pia Berg', { role: 'hr' });
     await hr.call('PATCH /users/:id', { params: { id: formerHr.id }, body: { role: 'employee' } });
     await expect(formerHr.call('PATCH /company', { body: { name: 'Renamed' } })).rejects.toMatchObject({

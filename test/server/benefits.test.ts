@@ -24,20 +24,20 @@ test.each([
 
 describe('grants', () => {
   test('a department grant reaches only that department', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     await grantBenefit(hr, { audience: 'department', department: 'Sales' });
     expect(await listOwnBenefits(employee)).toMatchObject([{ title: 'Lunch card', balanceCents: 120_00 }]);
     expect(await listOwnBenefits(colleague)).toEqual([]);
   });
 
   test('a grant to everyone skips deactivated users', async () => {
-    const { hr, colleague } = await server.createTeam();
+    const { hr, colleague } = await server.seedTeam();
     await hr.call('POST /users/:id/deactivate', { params: { id: colleague.id } });
     expect(await grantBenefit(hr)).toMatchObject({ recipientCount: 4 });
   });
 
   test('a repeated grant gives one benefit', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const id = randomUUID();
     await Promise.all([grantBenefit(hr, { id }), grantBenefit(hr, { id })]);
     expect(await listOwnBenefits(employee)).toHaveLength(1);
@@ -50,12 +50,12 @@ describe('grants', () => {
     [{ balanceCents: null }, 'benefit_balance_required'],
     [{ validUntil: '2020-01-01' }, 'benefit_already_expired'],
   ])('%j is refused with %s', async (overrides, code) => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(grantBenefit(hr, overrides)).rejects.toMatchObject({ code });
   });
 
   test('the notification of a grant opens the recipient’s own benefit', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await grantBenefit(hr);
     await server.runJobs(hr);
     const [{ targetId }] = (await employee.call('GET /notifications')).items;
@@ -65,14 +65,14 @@ describe('grants', () => {
   });
 
   test('withdrawing a grant removes its benefits and no others', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const keptBenefit = await createBenefit(hr, employee);
     await withdrawGrant(hr, await grantBenefit(hr));
     expect((await hr.call('GET /benefits/all')).items).toEqual([keptBenefit]);
   });
 
   test('a grant and its repeated withdrawal are each logged once', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await withdrawGrant(hr, await withdrawGrant(hr, await grantBenefit(hr)));
     expect(
       await server.runSql(
@@ -88,7 +88,7 @@ describe('grants', () => {
 
 describe('one benefit', () => {
   test('the holder’s manager cannot read it', async () => {
-    const { hr, employee, manager } = await server.createTeam();
+    const { hr, employee, manager } = await server.seedTeam();
     const { id } = await createBenefit(hr, employee);
     await expect(manager.call('GET /benefits/:id', { params: { id } })).rejects.toMatchObject({
       status: 404,
@@ -96,7 +96,7 @@ describe('one benefit', () => {
   });
 
   test('a change of balance is logged with both values', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const { id } = await createBenefit(hr, employee);
     await hr.call('PATCH /benefits/:id', { params: { id }, body: { balanceCents: 80_00 } });
     expect(
@@ -105,7 +105,7 @@ describe('one benefit', () => {
   });
 
   test('HR finds it by the holder’s name and its kind', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await grantBenefit(hr);
     await grantBenefit(hr, { kind: 'bonus' });
     const { items } = await hr.call('GET /benefits/all', { query: { q: 'ÉMMA', kind: 'bonus' } });
@@ -123,7 +123,7 @@ describe('imported balances', () => {
   }
 
   test('a preview gives each row’s outcome and writes nothing', async () => {
-    const { hr, employee, colleague, manager } = await server.createTeam();
+    const { hr, employee, colleague, manager } = await server.seedTeam();
     await createBenefit(hr, employee);
     await createBenefit(hr, colleague, { balanceCents: 50_00 });
     const rows = [createRow(employee), createRow(colleague), createRow(manager)];
@@ -138,7 +138,7 @@ describe('imported balances', () => {
   test.each([undefined, 'LUNCH CARD'])(
     'a row titled %s changes only the balance of the existing benefit',
     async (title) => {
-      const { hr, employee } = await server.createTeam();
+      const { hr, employee } = await server.seedTeam();
       const { id } = await createBenefit(hr, employee, { validUntil: '2099-01-31' });
       await importRows(hr, [createRow(employee, { title })]);
       expect(await listOwnBenefits(employee)).toMatchObject([
@@ -148,7 +148,7 @@ describe('imported balances', () => {
   );
 
   test('a second import of the same rows changes nothing', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await createBenefit(hr, employee);
     const rows = [
       createRow(employee, { title: 'Canteen', balanceCents: 1_00 }),
@@ -160,7 +160,7 @@ describe('imported balances', () => {
   });
 
   test('two simultaneous imports create one benefit', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await Promise.all([importRows(hr, [createRow(employee)]), importRows(hr, [createRow(employee)])]);
     expect(await listOwnBenefits(employee)).toMatchObject([{ title: 'Meal vouchers' }]);
   });

@@ -10,7 +10,7 @@ afterEach(() => vi.restoreAllMocks());
 
 describe('administration', () => {
   test('a full card number is refused', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await expect(
       hr.call('POST /cards', { body: { userId: employee.id, last4: '4242424242424242' } }),
     ).rejects.toMatchObject({ code: 'card_last4_invalid' });

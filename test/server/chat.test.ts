@@ -19,7 +19,7 @@ import { startSuiteServer } from '../support/suiteServer';
 import { openTestSocket } from '../support/testServer';
 
 const server = await startSuiteServer();
-const { employee, colleague, manager: nonMember, hr, addUser } = await server.createTeam();
+const { employee, colleague, manager: nonMember, hr, addUser } = await server.seedTeam();
 let group;
 
 beforeEach(async () => {

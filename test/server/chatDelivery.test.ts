@@ -16,7 +16,7 @@ vi.mock('../../mobile/src/i18n', () => ({ i18n: { t: String }, getLanguage: () =
 vi.mock('../../mobile/src/config/api', () => ({ requestTimeoutMs: 15_000 }));
 
 const server = await startSuiteServer();
-const { employee, colleague, manager } = await server.createTeam();
+const { employee, colleague, manager } = await server.seedTeam();
 let group;
 
 beforeEach(async () => {
@@ -38,7 +38,7 @@ test('a retry after a lost acknowledgement leaves one row and one local message'
   expect(entry.state).toBe('pending');
 
   device.socket.disconnect();
-  await device.connectSocket();
+  await device.openChatSocket();
   await device.outbox.enqueueEntry(entry);
   await device.outbox.waitUntilSent(entry.id);
   expect(await listMessages(employee, group)).toHaveLength(1);
@@ -50,7 +50,7 @@ test('a member who has 5 messages, misses 120 and receives a live one reaches al
   const device = await openDevice(colleague);
   device.socket.disconnect();
   await sendNumberedMessages(employee, group, 6, 125);
-  await device.connectSocket();
+  await device.openChatSocket();
   await sendMessage(employee, group);
   await expect.poll(device.loadAllMessages).toEqual(await listMessages(employee, group));
 });
@@ -103,7 +103,7 @@ const actionByName = {
     if (message) await deleteMessage(device.user, message);
   },
   async reconnectSocket(device) {
-    await device.connectSocket();
+    await device.openChatSocket();
     await device.outbox.flushEntries();
   },
   startSync: (device) => void device.syncHistory(),
@@ -141,7 +141,7 @@ test.each(scenarios)(
     for (const [index, device] of devices.entries()) {
       const storedIds = storedMessages.filter(({ userId }) => userId === device.user.id).map(({ id }) => id);
       expect(storedIds.reverse()).toEqual(sentIdsByDevice[index]);
-      await device.connectSocket();
+      await device.openChatSocket();
       await expect
         .poll(() => {
           device.checkRevision();

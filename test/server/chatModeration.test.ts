@@ -14,7 +14,7 @@ import { uploadPhoto } from '../support/expenses';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
-const { employee, colleague, manager, hr } = await server.createTeam();
+const { employee, colleague, manager, hr } = await server.seedTeam();
 const hrScope = createUserScope(server.services, hr.token, 'en');
 const mediaId = await uploadPhoto(employee);
 let privateGroup;

@@ -6,7 +6,7 @@ import { startSuiteServer } from '../support/suiteServer';
 const server = await startSuiteServer();
 
 test('only files that stayed unattached for a day are deleted', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const attachedId = await uploadPhoto(employee);
   await createLine(employee, { receiptId: attachedId });
   await uploadPhoto(employee);
@@ -23,7 +23,7 @@ test.each([
   [0, { sessionCount: 5, codeCount: 1 }],
   [31, { sessionCount: 0, codeCount: 0 }],
 ])('after %i days the cleanup leaves %j', async (dayCount, expectedCounts) => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await server.anonymous.call('POST /auth/code', { body: { email: team.employee.email } });
   server.clock.advanceTime(dayCount * millisecondsPerDay);
   await server.runJobs(team);

@@ -22,7 +22,7 @@ async function startSecondNode(user) {
 }
 
 test('a notification reaches a socket on another node', async () => {
-  const { employee, manager } = await firstNode.createTeam();
+  const { employee, manager } = await firstNode.seedTeam();
   const socket = await openTestSocket((await startSecondNode(manager)).client);
   const { id } = await createSubmittedReport(employee);
   await expect
@@ -31,21 +31,21 @@ test('a notification reaches a socket on another node', async () => {
 });
 
 test('a sign-out closes the socket on another node', async () => {
-  const { employee } = await firstNode.createTeam();
+  const { employee } = await firstNode.seedTeam();
   const socket = await openTestSocket((await startSecondNode(employee)).client);
   await employee.call('POST /auth/sign-out');
   await expect.poll(() => socket.connected, { timeout: 8000 }).toBe(false);
 });
 
 test('a node without its database stays alive and answers 503', async () => {
-  const { client, databaseProxy } = await startSecondNode((await firstNode.createTeam()).employee);
+  const { client, databaseProxy } = await startSecondNode((await firstNode.seedTeam()).employee);
   databaseProxy.setAvailable(false);
   const responses = await Promise.all(['/health', '/ready', '/me'].map((path) => client.fetchPath(path)));
   expect(responses.map(({ status }) => status)).toEqual([200, 503, 503]);
 });
 
 test('after each database outage, a node makes its clients reconnect and relays events again', async () => {
-  const { employee, manager } = await firstNode.createTeam();
+  const { employee, manager } = await firstNode.seedTeam();
   const { client, databaseProxy } = await startSecondNode(manager);
   // Twice, because a leaked pool slot would only block the second recovery.
   for (let outageCount = 0; outageCount < 2; outageCount += 1) {
@@ -60,7 +60,7 @@ test('after each database outage, a node makes its clients reconnect and relays 
 });
 
 test('the periodic check closes the socket of an expired session', async () => {
-  const socket = await openTestSocket((await firstNode.createTeam()).employee);
+  const socket = await openTestSocket((await firstNode.seedTeam()).employee);
   firstNode.clock.advanceTime(30 * millisecondsPerDay);
   await disconnectEndedSessions(firstNode.services);
   await expect.poll(() => socket.connected).toBe(false);

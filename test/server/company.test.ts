@@ -35,7 +35,7 @@ function syncUnits({ companyId }) {
 
 describe('reporting lines', () => {
   test('start from the top for someone with no reports', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     expect((await employee.call('GET /reporting-lines')).items).toMatchObject([
       { name: 'Hanna Reyes', reportCount: 0 },
       { name: 'Max Keller', reportCount: 1 },
@@ -44,7 +44,7 @@ describe('reporting lines', () => {
   });
 
   test('put the report of a deactivated manager at the top', async () => {
-    const { hr, manager } = await server.createTeam();
+    const { hr, manager } = await server.seedTeam();
     await deactivateUser(hr, manager);
     expect((await hr.call('GET /reporting-lines')).items.map(({ name }) => name)).toEqual([
       'Emma Laurent',
@@ -56,20 +56,20 @@ describe('reporting lines', () => {
 
 describe('a unit', () => {
   test('keeps its members when it is renamed', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const unit = await updateUnit(hr, await createUnit(hr, 'Sales'), { name: 'Revenue' });
     expect(await listMemberNames(hr, unit)).toEqual(['Emma Laurent']);
   });
 
   test('omits a deactivated user as member and as head', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await createUnit(hr, 'Sales', { headUserId: employee.id });
     await deactivateUser(hr, employee);
     expect(await listUnits(hr)).toMatchObject([{ memberCount: 0, head: null }]);
   });
 
   test('cannot move under its own descendant', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const root = await createUnit(hr, 'Sales');
     const child = await createUnit(hr, 'Export', { parentId: root.id });
     const grandchild = await createUnit(hr, 'Asia', { parentId: child.id });
@@ -79,7 +79,7 @@ describe('a unit', () => {
   });
 
   test('forms no cycle when two moves run concurrently', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const sales = await createUnit(hr, 'Sales');
     const design = await createUnit(hr, 'Design');
     await Promise.allSettled([
@@ -90,13 +90,13 @@ describe('a unit', () => {
   });
 
   test('cannot take another unit’s name', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await createUnit(hr, 'Qualité');
     await expect(createUnit(hr, 'QUALITE')).rejects.toMatchObject({ code: 'unit_name_taken' });
   });
 
   test('passes its children to its parent when it is deleted', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const root = await createUnit(hr, 'Sales');
     const child = await createUnit(hr, 'Export', { parentId: root.id });
     await createUnit(hr, 'Asia', { parentId: child.id });
@@ -105,7 +105,7 @@ describe('a unit', () => {
   });
 
   test('regains its members when it is deleted and added again', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await deleteUnit(hr, await createUnit(hr, 'Sales'));
     expect(await listMemberNames(hr, await createUnit(hr, 'Sales'))).toEqual(['Emma Laurent']);
   });
@@ -113,7 +113,7 @@ describe('a unit', () => {
 
 describe('syncDepartmentUnits', () => {
   test('derives each head and parent from the reporting lines', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const director = await team.addUser('Zoe Adler', { department: 'Board' });
     const lead = await team.addUser('Yann Roy', { department: 'Workshop', managerId: director.id });
     await team.addUser('Abel Fox', { department: 'Workshop', managerId: lead.id });
@@ -125,7 +125,7 @@ describe('syncDepartmentUnits', () => {
   });
 
   test('forms no cycle when two departments manage each other’s members', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const designer = await team.addUser('Dana Ito', { department: 'Design', managerId: team.employee.id });
     await team.addUser('Sam Cole', { department: 'Sales', managerId: designer.id });
     await syncUnits(team);
@@ -136,14 +136,14 @@ describe('syncDepartmentUnits', () => {
   });
 
   test('gives spellings of one department one unit', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await team.addUser('Sam Cole', { department: 'SALES' });
     await syncUnits(team);
     expect(await listUnits(team.hr, { q: 'sales' })).toMatchObject([{ memberCount: 2 }]);
   });
 
   test('does not undo HR’s edits or deletions', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await syncUnits(team);
     const [design, sales] = await listUnits(team.hr);
     await deleteUnit(team.hr, design);
@@ -153,7 +153,7 @@ describe('syncDepartmentUnits', () => {
   });
 
   test('sends as many queries for 200 departments as for two', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const expectedCount = await countQueries(() => syncUnits(team));
     await server.runSql(
       team,
@@ -165,7 +165,7 @@ describe('syncDepartmentUnits', () => {
 
 describe('pages', () => {
   test('are listed by title, ignoring accents', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     for (const title of ['Values', 'Équipe', 'Budget']) await createCompanyPage(hr, { title });
     expect((await employee.call('GET /pages')).items.map(({ title }) => title)).toEqual([
       'Budget',
@@ -175,7 +175,7 @@ describe('pages', () => {
   });
 
   test('keep the fields that an edit omits', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const { id } = await createCompanyPage(hr);
     expect(await hr.call('PATCH /pages/:id', { params: { id }, body: { body: 'Edited' } })).toMatchObject({
       ...pageFields,

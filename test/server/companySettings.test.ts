@@ -10,31 +10,31 @@ const rates = [
 ];
 
 async function createHrWithRates() {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   await hr.call('PUT /rates', { body: { rates } });
   return hr;
 }
 
 test('the mileage rate is null until HR sets it', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   expect((await employee.call('GET /me')).company.mileageRate).toBeNull();
 });
 
 test('the mileage rate reaches each profile as a decimal string', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await hr.call('PATCH /company', { body: { mileageRate: '0.529' } });
   expect((await employee.call('GET /me')).company.mileageRate).toBe('0.529');
 });
 
 test.each(['0', '0.5291', '-1', ''])('the mileage rate "%s" is rejected', async (mileageRate) => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   await expect(hr.call('PATCH /company', { body: { mileageRate } })).rejects.toMatchObject({
     code: 'settings_mileage_rate_invalid',
   });
 });
 
 test('the minimum contribution cannot exceed the maximum', async () => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   await expect(hr.call('PATCH /company', { body: { minContributionCents: 600_00 } })).rejects.toMatchObject({
     code: 'settings_contribution_range',
   });

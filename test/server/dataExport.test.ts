@@ -60,7 +60,7 @@ const reasonByOmittedTable = {
 
 test('every table that references users is exported or deliberately left out', async () => {
   const rows = await server.runSql(
-    await server.createTeam(),
+    await server.seedTeam(),
     `select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass`,
   );
   expect(rows.map(({ name }) => name).sort()).toEqual(
@@ -76,14 +76,14 @@ test('the section declared for a table reads that table', () => {
 });
 
 test('the export holds every section', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   expect(Object.keys((await downloadExport(employee)).data)).toEqual(
     expect.arrayContaining(Object.keys(titleByExportSection)),
   );
 });
 
 test('every exported column has a label', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const fields = [];
   for (const sqlText of Object.values(sqlBySection)) {
     // The outer join yields one row even when the section is empty.
@@ -98,7 +98,7 @@ test('every exported column has a label', async () => {
 });
 
 test('the export holds the person’s salary, loan and instalments', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await setSalary(team.hr, team.employee, 2000_00);
   await createPaidAdvance(team, { amountCents: 100_00, months: 2 });
   expect((await downloadExport(team.employee)).data).toMatchObject({
@@ -120,7 +120,7 @@ test('the export holds the person’s bank details and only their share of a pay
 });
 
 test('the export holds each mileage trip', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await hr.call('PATCH /company', { body: { mileageRate: '0.5' } });
   await createLine(employee, { trip: { origin: 'Lyon', destination: 'Grenoble', distanceKm: '112.5' } });
   expect((await downloadExport(employee)).data.trips).toMatchObject([
@@ -129,14 +129,14 @@ test('the export holds each mileage trip', async () => {
 });
 
 test('an expense links to its receipt inside the archive', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await createLine(employee, { receiptId: await uploadPhoto(employee) });
   const { data, entries } = await downloadExport(employee);
   expect(entries[data.expenseLines[0].file].length).toBeGreaterThan(0);
 });
 
 test('the page words labels, amounts and enums in the caller’s language', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await createLine(employee, { amountCents: 1250, currency: 'JPY' });
   const { html } = await downloadExport(employee, 'fr');
   expect(html).toContain('<th>Catégorie</th><td>Repas</td>');
@@ -144,13 +144,13 @@ test('the page words labels, amounts and enums in the caller’s language', asyn
 });
 
 test('the page escapes what was typed', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await createLine(employee, { merchant: '<b>Bar</b>' });
   expect((await downloadExport(employee)).html).toContain('&#60;b&#62;Bar');
 });
 
 test('a conversation is exported without the other members’ messages or names', async () => {
-  const { employee, colleague } = await server.createTeam();
+  const { employee, colleague } = await server.seedTeam();
   const group = await createGroup(colleague, [employee]);
   await sendMessage(colleague, group, { body: 'Question' });
   await sendMessage(employee, group, { body: 'Reply' });
@@ -160,14 +160,14 @@ test('a conversation is exported without the other members’ messages or names'
 });
 
 test('a reviewer’s export holds nothing about the people they decided on', async () => {
-  const { hr, manager, employee } = await server.createTeam();
+  const { hr, manager, employee } = await server.seedTeam();
   await setSalary(hr, employee, 2345_67);
   await approveAdvance(hr, await approveAdvance(manager, await submitAdvance(employee)));
   expect((await downloadExport(hr)).json).not.toMatch(/Emma|Rental deposit|234567|2,345/);
 });
 
 test('a pool that is hidden from the person stays hidden', async () => {
-  const { employee, colleague, manager } = await server.createTeam();
+  const { employee, colleague, manager } = await server.seedTeam();
   await createContribution(
     manager,
     await createPool(colleague, { title: 'Surprise', recipientId: employee.id, hidden: true }),
@@ -176,7 +176,7 @@ test('a pool that is hidden from the person stays hidden', async () => {
 });
 
 test('named answers are exported, and anonymous ones are not', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   const questions = [questionByKind.text];
   await submitAnswers(employee, await createOpenSurvey(hr, { anonymous: false, questions }), ['Named']);
   await submitAnswers(employee, await createOpenSurvey(hr, { anonymous: true, questions }), ['Secret']);
@@ -184,7 +184,7 @@ test('named answers are exported, and anonymous ones are not', async () => {
 });
 
 test('files past 25 MB go to a second archive', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { employee } = team;
   await server.runSql(
     team,
@@ -199,7 +199,7 @@ test('files past 25 MB go to a second archive', async () => {
 });
 
 test('a part past the last one is a 404', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await expect(employee.call('GET /me/export', { query: { part: 2 } })).rejects.toMatchObject({
     status: 404,
   });

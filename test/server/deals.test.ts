@@ -10,7 +10,7 @@ function getDeal(viewer, { id }) {
 }
 
 async function createHiddenDeal(overrides = () => ({})) {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const reporters = [team.manager, team.otherManager, team.colleague];
   const deal = await createDeal(team.employee, await overrides(team));
   await reportDeal(reporters, deal);
@@ -36,7 +36,7 @@ test('hiding a deal notifies HR once', async () => {
 });
 
 test('one person’s reports count once', async () => {
-  const { employee, colleague } = await server.createTeam();
+  const { employee, colleague } = await server.seedTeam();
   const deal = await createDeal(employee);
   await reportDeal([colleague, colleague, colleague], deal);
   expect(await getDeal(colleague, deal)).toMatchObject({ status: 'active', reports: 1 });
@@ -50,12 +50,12 @@ test('the same people cannot hide a restored deal', async () => {
 });
 
 test('an author cannot report their own deal', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await expect(reportDeal([employee], await createDeal(employee))).rejects.toMatchObject({ status: 403 });
 });
 
 test('a deal expires when its last day ends in the company’s time zone', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   server.clock.setTime('2025-10-17T21:30:00Z');
   const deal = await createDeal(employee, { expiresAt: '2025-10-17' });
   server.clock.setTime('2025-10-17T22:00:00Z');
@@ -64,7 +64,7 @@ test('a deal expires when its last day ends in the company’s time zone', async
 });
 
 test('a past expiry date is rejected', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await expect(createDeal(employee, { expiresAt: '2020-01-01' })).rejects.toMatchObject({
     code: 'deal_expiry_in_past',
   });

@@ -39,7 +39,7 @@ async function listTablesContaining(team: Team, text: string) {
 }
 
 test('an active person cannot be erased', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await expect(eraseUser(hr, employee)).rejects.toMatchObject({ code: 'privacy_person_active' });
 });
 
@@ -47,7 +47,7 @@ test.each([
   ['an unpaid report', createApprovedReport],
   ['an unrecovered loan', createPaidAdvance],
 ])('a leaver with %s cannot be erased', async (_label, createDebt) => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await createDebt(team);
   await expect(deactivateAndErase(team.hr, team.employee)).rejects.toMatchObject({
     code: 'privacy_money_owed',
@@ -55,7 +55,7 @@ test.each([
 });
 
 test('the profile is emptied', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await updateUser(hr, employee, {
     phone: '+33612345678',
     monthlyNetSalaryCents: 2000_00,
@@ -74,7 +74,7 @@ test('the profile is emptied', async () => {
 });
 
 test('an erased profile cannot be edited', async () => {
-  const { hr, employee } = await server.createTeam();
+  const { hr, employee } = await server.seedTeam();
   await deactivateAndErase(hr, employee);
   await expect(updateUser(hr, employee, { email: employee.email })).rejects.toMatchObject({
     code: 'privacy_person_erased',
@@ -82,7 +82,7 @@ test('an erased profile cannot be edited', async () => {
 });
 
 test('no table keeps the person’s name, address or words', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, colleague, domain } = team;
   const marker = 'zebulon';
   const leaver = await team.addUser('Zebulon Roy', { email: `${marker}@${domain}` });
@@ -118,7 +118,7 @@ test('the bank details are deleted', async () => {
 });
 
 test('photos and chat media are deleted at once', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, employee, colleague } = team;
   await employee.call('PATCH /me', { body: { photoId: await uploadPhoto(employee) } });
   await createDeal(employee, { photoId: await uploadPhoto(employee) });
@@ -132,7 +132,7 @@ test('photos and chat media are deleted at once', async () => {
 
 test('every table that attaches files is either detached or kept by the erasure', async () => {
   const rows = await server.runSql(
-    await server.createTeam(),
+    await server.seedTeam(),
     `select conrelid::regclass::text as name from pg_constraint where confrelid = 'files'::regclass and confdeltype <> 'c' order by 1`,
   );
   expect(rows.map(({ name }) => name)).toEqual([
@@ -146,7 +146,7 @@ test('every table that attaches files is either detached or kept by the erasure'
 });
 
 test('a reimbursed report stays, with its receipt', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, employee } = team;
   const { id } = await createApprovedReport(team, [
     { amountCents: 40_00, receiptId: await uploadPhoto(employee) },
@@ -159,7 +159,7 @@ test('a reimbursed report stays, with its receipt', async () => {
 });
 
 test('a post’s counts return to what they were without the person', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   const post = await createPost(hr, { type: 'product' });
   await createComment(colleague, post);
   await setOpinion(colleague, post, 5);
@@ -173,7 +173,7 @@ test('a post’s counts return to what they were without the person', async () =
 });
 
 test('a named survey’s results return to what they were without the person', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   const survey = await createOpenSurvey(hr, { anonymous: false, questions: Object.values(questionByKind) });
   await submitAnswers(colleague, survey, ['Home', ['Bike'], 5, 'Nothing']);
   const expectedResults = await getResults(hr, survey);
@@ -183,7 +183,7 @@ test('a named survey’s results return to what they were without the person', a
 });
 
 test('an anonymous survey’s results do not move', async () => {
-  const { hr, manager, otherManager, employee, colleague } = await server.createTeam();
+  const { hr, manager, otherManager, employee, colleague } = await server.seedTeam();
   const survey = await createOpenSurvey(hr);
   for (const user of [hr, manager, otherManager, employee, colleague]) await submitAnswers(user, survey, [3]);
   const expectedResults = await getResults(hr, survey);
@@ -192,7 +192,7 @@ test('an anonymous survey’s results do not move', async () => {
 });
 
 test('erased messages keep their sequence and take new revisions', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   const group = await createGroup(colleague, [employee]);
   for (const sender of [employee, colleague, employee]) await sendMessage(sender, group);
   await deactivateAndErase(hr, employee);
@@ -206,14 +206,14 @@ test('erased messages keep their sequence and take new revisions', async () => {
 });
 
 test('the person no longer counts as a group member', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   const group = await createGroup(employee, [colleague]);
   await deactivateAndErase(hr, employee);
   expect((await getGroup(colleague, group)).memberCount).toBe(1);
 });
 
 test('the reports on an erased message are closed', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, employee, colleague } = team;
   await reportMessage(colleague, await sendMessage(employee, await createGroup(employee, [colleague])));
   await deactivateAndErase(hr, employee);
@@ -221,7 +221,7 @@ test('the reports on an erased message are closed', async () => {
 });
 
 test('a past ride no longer counts the person’s seat', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, employee, colleague } = team;
   const ride = await createRide(colleague);
   await requestSeat(employee, ride);
@@ -232,7 +232,7 @@ test('a past ride no longer counts the person’s seat', async () => {
 });
 
 test('a pool keeps the amount that the person gave', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   const pool = await createPool(colleague);
   await createContribution(employee, pool, { amountCents: 15_00 });
   await deactivateAndErase(hr, employee);
@@ -240,7 +240,7 @@ test('a pool keeps the amount that the person gave', async () => {
 });
 
 test('a colleague with the same name keeps it in notifications', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { hr, manager, employee } = team;
   const { id } = await createApprovedReport(team);
   await hr.call('POST /expense-reports/:id/reimburse', { params: { id } });
@@ -251,7 +251,7 @@ test('a colleague with the same name keeps it in notifications', async () => {
 });
 
 test('the audit log stops showing the person’s contact details and salary', async () => {
-  const { hr, employee, domain } = await server.createTeam();
+  const { hr, employee, domain } = await server.seedTeam();
   await updateUser(hr, employee, {
     email: `emma@${domain}`,
     phone: '+33612345678',

@@ -7,7 +7,7 @@ import { lineFields, uploadPhoto } from '../support/expenses';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
-const { employee } = await server.createTeam();
+const { employee } = await server.seedTeam();
 
 function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'white' } });

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
-const { employee } = await server.createTeam();
+const { employee } = await server.seedTeam();
 
 function postJson(path: string, body: string, headers = {}) {
   return employee.fetchPath(path, {

@@ -54,7 +54,7 @@ test.each([
   ],
   ['XLSX', (domain) => writeExcelFile(createRows(domain, undefined, 2345.5)).toBuffer()],
 ])('a directory saved with %s gives the same people', async (_name, createFile) => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', await createFile(team.domain));
   expect(await findPerson(team, 'zoe')).toMatchObject({
     name: 'Zoé Lefèvre',
@@ -65,13 +65,13 @@ test.each([
 });
 
 test('Nom beside Prénom is the last name', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', ['Nom;Prénom;E-mail', 'Berg;Pia;pia@']);
   expect((await findPerson(team, 'pia')).name).toBe('Pia Berg');
 });
 
 test.each(['TOM@', '0042', '42', '"WEBER, Tom"'])('a manager can be named as %s', async (reference) => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', [
     'Employee number,Name,Email,Manager',
     `0041,Pia Berg,pia@,${reference}`,
@@ -81,7 +81,7 @@ test.each(['TOM@', '0042', '42', '"WEBER, Tom"'])('a manager can be named as %s'
 });
 
 test('a manager’s name that two people share is a row error', async () => {
-  const errors = await listErrors(await server.createTeam(), [
+  const errors = await listErrors(await server.seedTeam(), [
     'Name,Email,Manager',
     'Max Keller,max2@,',
     'Pia Berg,pia@,Max Keller',
@@ -96,13 +96,13 @@ const managedPeople = [
 ];
 
 test('an imported employee who has a report becomes a manager', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', managedPeople);
   expect((await findPerson(team, 'tom')).role).toBe('manager');
 });
 
 test('importing a file again changes nothing', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', managedPeople);
   expect((await importFile(team, 'people', managedPeople)).counts).toMatchObject({
     created: 0,
@@ -112,25 +112,25 @@ test('importing a file again changes nothing', async () => {
 });
 
 test('a preview changes nothing', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await previewFile(team, 'people', managedPeople);
   expect(await findPerson(team, 'pia')).toBeUndefined();
 });
 
 test('people who are left out stay active', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', managedPeople);
   expect((await findPerson(team, 'emma')).active).toBe(true);
 });
 
 test('departments become org units', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', managedPeople);
   expect(await server.runSql(team, 'select name from org_units')).toContainEqual({ name: 'Legal' });
 });
 
 test('an empty cell keeps the stored value', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { rows } = await importFile(team, 'people', [
     'Email,First name,Last name,Department,Manager,Net salary',
     `${team.employee.email},Emma,,,,2100`,
@@ -139,14 +139,14 @@ test('an empty cell keeps the stored value', async () => {
 });
 
 test('a person is matched on the employee number before the address', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id } = await team.addUser('Pia Berg', { employeeNumber: 'A7' });
   await importFile(team, 'people', ['Employee number,Name,Email', 'A7,Pia Weber,pia.weber@']);
   expect(await findPerson(team, 'pia')).toMatchObject({ id, email: `pia.weber@${team.domain}` });
 });
 
 test('an employee number cannot hand an account to another person', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await team.addUser('Pia Berg', { employeeNumber: '1' });
   expect(await listErrors(team, ['ID,Name,Email', '1,Tom Weber,tom@'])).toMatchObject([
     { code: 'import_number_of_other_person' },
@@ -154,7 +154,7 @@ test('an employee number cannot hand an account to another person', async () => 
 });
 
 test('one refused row applies nothing', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await expect(
     importFile(team, 'people', ['Name,Email', 'Pia Berg,pia@', 'Tom Weber,tom@other.example']),
   ).rejects.toThrow(`Row 3, Email “tom@other.example”: The address must end in @${team.domain}`);
@@ -162,7 +162,7 @@ test('one refused row applies nothing', async () => {
 });
 
 test('a manager cycle is a row error that names it', async () => {
-  const [error] = await listErrors(await server.createTeam(), [
+  const [error] = await listErrors(await server.seedTeam(), [
     'Name,Email,Manager',
     'Pia Berg,pia@,tom@',
     'Tom Weber,tom@,pia@',
@@ -175,7 +175,7 @@ test('a manager cycle is a row error that names it', async () => {
 });
 
 test('an import cannot demote the last HR manager', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   expect(await listErrors(team, ['Email,Role', `${team.hr.email},employee`])).toMatchObject([
     { row: 2, code: 'last_hr_manager' },
   ]);
@@ -189,11 +189,11 @@ test.each([
   ['import_amount_negative', ['Name,Email,Net salary', 'Pia Berg,pia@,-2100']],
   ['import_formula_error', ['Name,Email,Department', 'Pia Berg,pia@,#REF!']],
 ])('an invalid row is refused with %s', async (code, lines) => {
-  expect(await listErrors(await server.createTeam(), lines)).toMatchObject([{ code }]);
+  expect(await listErrors(await server.seedTeam(), lines)).toMatchObject([{ code }]);
 });
 
 test('job titles and gross salaries are not mapped', async () => {
-  const { mapping } = await previewFile(await server.createTeam(), 'people', [
+  const { mapping } = await previewFile(await server.seedTeam(), 'people', [
     'Name,Email,Role,Gross salary',
     'Pia Berg,pia@,Welder,3000',
   ]);
@@ -201,7 +201,7 @@ test('job titles and gross salaries are not mapped', async () => {
 });
 
 test('an imported change to one’s own salary is audited', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await importFile(team, 'people', ['Email,Net salary', `${team.hr.email},9000`]);
   expect(await server.runSql(team, 'select action from audit_entries where actor_id = user_id')).toEqual([
     { action: 'salary_changed' },
@@ -209,7 +209,7 @@ test('an imported change to one’s own salary is audited', async () => {
 });
 
 test('a chain of managers that spans several batches imports whole', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const lines = Array.from({ length: 2500 }, (_item, index) => `Person ${index},p${index}@,p${index + 1}@`);
   const { counts } = await importFile(team, 'people', ['Name,Email,Manager', ...lines, 'Chief,p2500@,']);
   expect(counts.created).toBe(2501);

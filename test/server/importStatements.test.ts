@@ -7,7 +7,7 @@ const kind = 'card-transactions';
 const header = 'Date;Merchant;Amount';
 
 async function createTeamWithCard() {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id: cardId } = await team.hr.call('POST /cards', {
     body: { userId: team.employee.id, last4: '4242' },
   });

@@ -8,13 +8,13 @@ import { startSuiteServer } from '../support/suiteServer';
 import { openTestSocket } from '../support/testServer';
 
 const server = await startSuiteServer();
-const sharedTeam = await server.createTeam();
+const sharedTeam = await server.seedTeam();
 
 describe('rates', () => {
   const dailyFile = ['Date, USD, CZK, CYP, ', '13 April 2026, 1.1680, 24.378, N/A, '];
 
   test('a file with a column for each currency loads', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await importFile(team, 'rates', dailyFile);
     expect((await team.hr.call('GET /rates')).items).toEqual([
       { date: '2026-04-13', currency: 'CZK', rate: '24.378' },
@@ -23,7 +23,7 @@ describe('rates', () => {
   });
 
   test('a workbook with a row for each rate loads', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const dateCell = { type: Date, value: new Date('2026-04-03'), format: 'mm/dd/yyyy' };
     await importFile(
       team,
@@ -39,7 +39,7 @@ describe('rates', () => {
   });
 
   test('importing rates again changes nothing', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await importFile(team, 'rates', dailyFile);
     expect((await importFile(team, 'rates', dailyFile)).rows).toMatchObject([{ outcome: 'unchanged' }]);
   });
@@ -47,7 +47,7 @@ describe('rates', () => {
 
 describe('benefit balances', () => {
   test('a later file replaces the balance', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await importFile(team, 'benefits', ['email,kind,balance', `${team.employee.email},meal_voucher,80`]);
     await importFile(team, 'benefits', ['E-mail;Solde titres-restaurant', `${team.employee.email};152,50`]);
     expect(await server.runSql(team, 'select kind, balance_cents from benefits')).toEqual([
@@ -90,7 +90,7 @@ describe('files', () => {
   });
 
   test('progress reaches the importer’s socket', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const socket = await openTestSocket(team.hr);
     const importId = crypto.randomUUID();
     await importFile(team, 'people', ['Name,Email', 'Pia Berg,pia@'], { importId });

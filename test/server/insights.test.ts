@@ -50,7 +50,7 @@ function mergeTotals({ companyId }) {
 
 describe('spending', () => {
   test('a line counts in the month of its date, and an empty month is zero', async () => {
-    const { employee, hr } = await server.createTeam();
+    const { employee, hr } = await server.seedTeam();
     await createSubmittedReport(
       employee,
       ['2025-07-31', '2025-08-01', '2025-10-01', '2025-10-31', '2025-11-01'].map((date) => ({ date })),
@@ -63,21 +63,21 @@ describe('spending', () => {
   });
 
   test('a foreign line counts at its converted amount', async () => {
-    const { employee, hr } = await server.createTeam();
+    const { employee, hr } = await server.seedTeam();
     await setRate(hr, 'JPY', '186.75');
     await createSubmittedReport(employee, [{ currency: 'JPY', amountCents: 1500 }]);
     expect((await getSpending(hr)).totalCents).toBe(8_03);
   });
 
   test.each(['hr', 'manager'])('the drafts of %s do not count, even for their owner', async (role) => {
-    const owner = (await server.createTeam())[role];
+    const owner = (await server.seedTeam())[role];
     await createLine(owner);
     await createDraftReport(owner);
     expect(await getSpending(owner)).toMatchObject({ totalCents: 0, byCategory: [], byDepartment: [] });
   });
 
   test('a rejected report counts once, as edited, when it is submitted again', async () => {
-    const { employee, manager, hr } = await server.createTeam();
+    const { employee, manager, hr } = await server.seedTeam();
     const report = await rejectReport(manager, await createSubmittedReport(employee));
     await employee.call('PATCH /expense-lines/:id', {
       params: { id: report.lines[0].id },
@@ -90,7 +90,7 @@ describe('spending', () => {
   });
 
   test('spending stays with the department that the owner had at submission', async () => {
-    const { employee, manager, hr } = await server.createTeam();
+    const { employee, manager, hr } = await server.seedTeam();
     const report = await createSubmittedReport(employee);
     await updateUser(hr, employee, { department: 'Design' });
     await approveReport(manager, report);
@@ -98,7 +98,7 @@ describe('spending', () => {
   });
 
   test('a waiting report follows a change of manager, and a decided one does not', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedReport(team, [{ amountCents: 1_00 }]);
     await createSubmittedReport(team.employee, [{ amountCents: 2_00 }]);
     await updateUser(team.hr, team.employee, { managerId: team.otherManager.id });
@@ -107,7 +107,7 @@ describe('spending', () => {
   });
 
   test('the totals follow lines that are changed or deleted in SQL', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createSubmittedReport(team.employee, [{}, { category: 'fuel' }]);
     await server.runSql(
       team,
@@ -120,7 +120,7 @@ describe('spending', () => {
   });
 
   test('merging leaves one row for each month, category and department', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createSubmittedReport(team.employee);
     await createSubmittedReport(team.employee);
     await rejectReport(team.manager, await createSubmittedReport(team.employee, [{ category: 'fuel' }]));
@@ -132,7 +132,7 @@ describe('spending', () => {
 });
 
 describe('after random concurrent submissions, decisions and merges', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { employee, colleague, manager, hr } = team;
   const approveTwice = async (report) => {
     const approvedReport = await approveReport(hr, report);
@@ -194,7 +194,7 @@ describe('time to approval', () => {
   }
 
   test('the average runs from submission to final approval, not to payment', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { id } = await approveAfter(team, 2);
     await approveAfter(team, 8);
     await team.hr.call('POST /expense-reports/:id/reimburse', { params: { id } });
@@ -203,7 +203,7 @@ describe('time to approval', () => {
   });
 
   test('each speed counts and lists its own reports', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const reports = [];
     for (const dayCount of [0, 1, 3, 7]) reports.push(await approveAfter(team, dayCount));
     const { bySpeed } = (await getInsights(team.manager, {})).approvalTime;
@@ -214,14 +214,14 @@ describe('time to approval', () => {
   });
 
   test('there is no average before a final approval', async () => {
-    const { employee, manager, hr } = await server.createTeam();
+    const { employee, manager, hr } = await server.seedTeam();
     await approveReport(manager, await createSubmittedReport(employee));
     expect((await getInsights(hr, {})).approvalTime).toMatchObject({ reportCount: 0, averageSeconds: null });
   });
 
   test('an approval belongs to its month in the company’s time zone', async () => {
     server.clock.setTime('2026-03-31T22:30:00Z');
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedReport(team);
     const { approvalTime } = await getInsights(team.hr, { lastMonth: '2026-04', monthCount: 1 });
     expect(approvalTime.reportCount).toBe(1);

@@ -30,17 +30,17 @@ describe('payment', () => {
   }
 
   test('130.00 over 12 months is eleven of 10.83 and one of 10.87', async () => {
-    const { instalments } = await createPaidAdvance(await server.createTeam());
+    const { instalments } = await createPaidAdvance(await server.seedTeam());
     expect(instalments.map(({ amountCents }) => amountCents)).toEqual([...Array(11).fill(10_83), 10_87]);
   });
 
   test('the schedule starts from the payout date in the company’s time zone', async () => {
-    const { instalments } = await createPaidAdvance(await server.createTeam());
+    const { instalments } = await createPaidAdvance(await server.seedTeam());
     expect(instalments[0].dueMonth).toBe('2027-02');
   });
 
   test('of two simultaneous payments, one is refused', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const request = await createApprovedAdvance(team);
     const results = await Promise.allSettled([payAdvance(team.hr, request), payAdvance(team.hr, request)]);
     expect(results.map((result) => result.reason?.code ?? result.value.status).sort()).toEqual([
@@ -50,7 +50,7 @@ describe('payment', () => {
   });
 
   test('a batch starts the schedule of each request', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { hr, colleague, otherManager } = team;
     const requests = [
       await createApprovedAdvance(team),
@@ -64,7 +64,7 @@ describe('payment', () => {
   });
 
   test('a batch is refused with the ids of its unapproved requests', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const submittedRequest = await submitAdvance(team.colleague);
     await expect(
       payBatch(team.hr, [await createApprovedAdvance(team), submittedRequest]),
@@ -74,7 +74,7 @@ describe('payment', () => {
 
 describe('repayment', () => {
   test('a repaid instalment lowers the debt', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { instalments } = await createPaidAdvance(team);
     expect(await repayInstalment(team.hr, instalments[0])).toMatchObject({ outstandingCents: 119_17 });
   });
@@ -83,7 +83,7 @@ describe('repayment', () => {
     ['repaid', repayInstalment],
     ['deferred', deferInstalment],
   ])('a repaid instalment cannot be %s', async (_name, changeInstalment) => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const [instalment] = (await createPaidAdvance(team)).instalments;
     await repayInstalment(team.hr, instalment);
     await expect(changeInstalment(team.hr, instalment)).rejects.toMatchObject({
@@ -92,7 +92,7 @@ describe('repayment', () => {
   });
 
   test('two simultaneous batches recover each instalment once', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const ids = listIds((await createPaidAdvance(team)).instalments);
     const batches = await Promise.all(
       [ids, ids.toReversed()].map((batchIds) =>
@@ -103,7 +103,7 @@ describe('repayment', () => {
   });
 
   test('HR can list only the loans that are still being repaid', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await repayInstalment(team.hr, (await createPaidAdvance(team, { months: 1 })).instalments[0]);
     const { id } = await createPaidAdvance(team);
     const { items } = await team.hr.call('GET /advance-requests/queue', {
@@ -115,7 +115,7 @@ describe('repayment', () => {
 
 describe('deferral', () => {
   test('the debt is unchanged and the schedule grows a month', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { instalments } = await createPaidAdvance(team, { months: 2 });
     expect(await deferInstalment(team.hr, instalments[0])).toMatchObject({
       outstandingCents: 130_00,
@@ -124,14 +124,14 @@ describe('deferral', () => {
   });
 
   test('a repeated deferral is refused', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const [instalment] = (await createPaidAdvance(team)).instalments;
     await deferInstalment(team.hr, instalment);
     await expect(deferInstalment(team.hr, instalment)).rejects.toMatchObject({ status: 409 });
   });
 
   test('simultaneous deferrals get different months', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const request = await createPaidAdvance(team, { months: 2 });
     await Promise.all(request.instalments.map((instalment) => deferInstalment(team.hr, instalment)));
     expect((await getAdvance(team.hr, request)).instalments).toMatchObject([
@@ -152,7 +152,7 @@ describe.each([
   }
 
   test('is refused when another HR manager exists', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const instalment = await createOwnInstalment(team);
     await team.addUser('Sam Okoro', { role: 'hr' });
     await expect(changeInstalment(team.hr, instalment)).rejects.toMatchObject({
@@ -162,7 +162,7 @@ describe.each([
   });
 
   test('is allowed and logged for the only HR manager', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await changeInstalment(team.hr, await createOwnInstalment(team));
     expect(
       await server.runSql(team, 'select actor_id, user_id from audit_entries where action = $1', [action]),

@@ -34,7 +34,7 @@ function listInputPaths(key: string) {
 }
 
 function replaceAtPath(container, [name, ...rest]: string[], value) {
-  const copy = Array.isArray(container) || name === '0' ? [...(container ?? [])] : { ...container };
+  const copy = name === '0' ? [container].flat() : { ...container };
   copy[name] = rest.length > 0 ? replaceAtPath(copy[name], rest, value) : value;
   return copy;
 }
@@ -51,7 +51,7 @@ function createValidRequest(key: string, team) {
 const keysWithInput = Object.keys(contract).filter((key) => listInputPaths(key).length > 0);
 
 test.each(keysWithInput)('%s answers invalid input without a 500 or another company’s data', async (key) => {
-  const [team, otherTeam] = await Promise.all([server.createTeam(), server.createTeam()]);
+  const [team, otherTeam] = await Promise.all([server.seedTeam(), server.seedTeam()]);
   const { caller, ...validInput } = await createValidRequest(key, team);
   const otherInput = await createValidRequest(key, otherTeam);
   const otherCompanyMarkers = [otherTeam.domain, otherTeam.employee.id, otherTeam.hr.id];

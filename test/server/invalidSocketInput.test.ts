@@ -7,7 +7,7 @@ import { startSuiteServer } from '../support/suiteServer';
 import { openTestSocket } from '../support/testServer';
 
 const server = await startSuiteServer();
-const [team, otherTeam] = await Promise.all([server.createTeam(), server.createTeam()]);
+const [team, otherTeam] = await Promise.all([server.seedTeam(), server.seedTeam()]);
 const group = await createGroup(team.employee, [team.colleague]);
 const otherGroup = await createGroup(otherTeam.employee, [], { kind: 'open' });
 

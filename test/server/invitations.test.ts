@@ -25,7 +25,7 @@ async function inviteDuringOutage(team) {
 }
 
 test('one call invites everyone who has never signed in', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await addPerson(team, 'pia');
   await addPerson(team, 'tom');
   expect(await team.hr.call('POST /invitations')).toEqual({ count: 2 });
@@ -33,7 +33,7 @@ test('one call invites everyone who has never signed in', async () => {
 });
 
 test('inviting everyone again invites nobody twice', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await addPerson(team, 'pia');
   await team.hr.call('POST /invitations');
   expect(await team.hr.call('POST /invitations')).toEqual({ count: 0 });
@@ -41,7 +41,7 @@ test('inviting everyone again invites nobody twice', async () => {
 });
 
 test('an invitation is sent after an SMTP outage', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await inviteDuringOutage(team);
   server.clock.setTime(new Date(Date.now() + millisecondsPerHour));
   await server.runJobs(team);
@@ -49,7 +49,7 @@ test('an invitation is sent after an SMTP outage', async () => {
 });
 
 test('a person whose invitation stays undelivered for two days counts as uninvited', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await inviteDuringOutage(team);
   server.clock.setTime(new Date(Date.now() + 3 * millisecondsPerDay));
   await server.runJobs(team);
@@ -57,7 +57,7 @@ test('a person whose invitation stays undelivered for two days counts as uninvit
 });
 
 test('a corrected address needs a new invitation', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const params = { id: (await addPerson(team, 'pai')).id };
   await team.hr.call('POST /users/:id/invite', { params });
   const user = await team.hr.call('PATCH /users/:id', { params, body: { email: `pia@${team.domain}` } });
@@ -65,7 +65,7 @@ test('a corrected address needs a new invitation', async () => {
 });
 
 test('a deactivated person cannot be invited', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const params = { id: (await addPerson(team, 'pia')).id };
   await team.hr.call('POST /users/:id/deactivate', { params });
   await expect(team.hr.call('POST /users/:id/invite', { params })).rejects.toMatchObject({

@@ -31,7 +31,7 @@ await server.services.jobQueue.stop();
 
 describe('what is open', () => {
   test('lists direct reports, waiting reviews, rides, pools and event seats', async () => {
-    const { hr, manager, employee } = await server.createTeam();
+    const { hr, manager, employee } = await server.seedTeam();
     await createSubmittedReport(employee);
     const ride = await createRide(manager);
     const pool = await createPool(manager);
@@ -47,13 +47,13 @@ describe('what is open', () => {
   });
 
   test('leaves out drafts', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await createDraftReport(employee);
     expect(await getDeparture(hr, employee)).toMatchObject({ reports: [], owedToPersonCents: 0 });
   });
 
   test('leaves out a pool that is hidden from the HR manager who looks', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await createPool(employee, { recipientId: hr.id, hidden: true });
     expect((await getDeparture(hr, employee)).pools).toEqual([]);
   });
@@ -71,7 +71,7 @@ describe('what is open', () => {
 
 describe('deactivation', () => {
   test('ends the session and closes the socket', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const socket = await openTestSocket(employee);
     await deactivateUser(hr, employee);
     await expect(employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
@@ -79,7 +79,7 @@ describe('deactivation', () => {
   });
 
   test('is logged once when it is repeated', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await Promise.all([deactivateUser(hr, employee), deactivateUser(hr, employee)]);
     expect(await listAuditEntries(hr, { kind: 'leavers' })).toHaveLength(1);
   });
@@ -107,7 +107,7 @@ describe('deactivation', () => {
   });
 
   test('keeps the money owed either way visible', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedReport(team, [{ amountCents: 12_50 }]);
     const loan = await createPaidAdvance(team, { amountCents: 120_00 });
     await deactivateUser(team.hr, team.employee);
@@ -122,7 +122,7 @@ describe('deactivation', () => {
   });
 
   test('withdraws a loan that is not paid out yet', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedAdvance(team);
     await deactivateUser(team.hr, team.employee);
     expect((await getDeparture(team.hr, team.employee)).advances).toEqual([]);
@@ -137,14 +137,14 @@ describe('deactivation', () => {
   });
 
   test('gives an event seat to the first person on the waitlist', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     await createEvent(hr, { capacity: 1 }, [employee, colleague]);
     await deactivateUser(hr, employee);
     expect(await listNotifications(colleague, 'event_promoted')).toHaveLength(1);
   });
 
   test('reopens a ride that the leaver filled', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     const ride = await createRide(colleague, { seats: 1 });
     await requestSeat(employee, ride);
     await acceptRequest(colleague, ride, employee);
@@ -153,14 +153,14 @@ describe('deactivation', () => {
   });
 
   test('tells the passengers that an offered ride is cancelled', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     await requestSeat(colleague, await createRide(employee));
     await deactivateUser(hr, employee);
     expect(await listNotifications(colleague, 'ride_cancelled')).toHaveLength(1);
   });
 
   test('closes the leaver’s pool and tells its contributors', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     const pool = await createPool(employee);
     await createContribution(colleague, pool);
     await deactivateUser(hr, employee);
@@ -169,7 +169,7 @@ describe('deactivation', () => {
   });
 
   test('leaves open a pool that is for the leaver', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     const pool = await createPool(colleague, { recipientId: employee.id, hidden: true });
     await deactivateUser(hr, employee);
     expect((await getPool(colleague, pool)).status).toBe('open');
@@ -178,7 +178,7 @@ describe('deactivation', () => {
 
 describe('a manager’s waiting reviews', () => {
   test('go to HR, who is told', async () => {
-    const { hr, manager, employee } = await server.createTeam();
+    const { hr, manager, employee } = await server.seedTeam();
     const report = await createSubmittedReport(employee);
     await deactivateUser(hr, manager);
     expect(await listQueueIds(hr)).toEqual([report.id]);
@@ -186,7 +186,7 @@ describe('a manager’s waiting reviews', () => {
   });
 
   test('go to the new manager, who is told', async () => {
-    const { hr, manager, employee, colleague } = await server.createTeam();
+    const { hr, manager, employee, colleague } = await server.seedTeam();
     const report = await createSubmittedReport(employee);
     await deactivateUser(hr, manager, colleague);
     expect(await listQueueIds(colleague)).toEqual([report.id]);
@@ -194,7 +194,7 @@ describe('a manager’s waiting reviews', () => {
   });
 
   test('are not announced again to a reviewer who already had them', async () => {
-    const { hr, manager, employee } = await server.createTeam();
+    const { hr, manager, employee } = await server.seedTeam();
     await approveReport(manager, await createSubmittedReport(employee));
     await deactivateUser(hr, manager);
     expect(await listNotifications(hr, 'expense_report_to_review')).toHaveLength(1);
@@ -203,21 +203,21 @@ describe('a manager’s waiting reviews', () => {
 
 describe('the new manager', () => {
   test('takes the leaver’s own manager when chosen from the team', async () => {
-    const { hr, manager, otherManager, employee } = await server.createTeam();
+    const { hr, manager, otherManager, employee } = await server.seedTeam();
     await updateUser(hr, manager, { managerId: otherManager.id });
     await deactivateUser(hr, manager, employee);
     expect((await getStaffMember(hr, employee)).managerId).toBe(otherManager.id);
   });
 
   test('can be named after the departure', async () => {
-    const { hr, manager, otherManager, employee } = await server.createTeam();
+    const { hr, manager, otherManager, employee } = await server.seedTeam();
     await deactivateUser(hr, manager);
     await deactivateUser(hr, manager, otherManager);
     expect((await getStaffMember(hr, employee)).managerId).toBe(otherManager.id);
   });
 
   test('cannot form a loop, and the refusal changes nothing', async () => {
-    const { hr, manager, employee, addUser } = await server.createTeam();
+    const { hr, manager, employee, addUser } = await server.seedTeam();
     const intern = await addUser('Ivo Marin', { managerId: employee.id });
     await expect(deactivateUser(hr, manager, intern)).rejects.toMatchObject({
       body: { code: 'manager_cycle', field: 'newManagerId' },
@@ -226,19 +226,19 @@ describe('the new manager', () => {
   });
 
   test('cannot be the leaver', async () => {
-    const { hr, manager } = await server.createTeam();
+    const { hr, manager } = await server.seedTeam();
     await expect(deactivateUser(hr, manager, manager)).rejects.toMatchObject({ code: 'manager_inactive' });
   });
 
   test('must exist', async () => {
-    const { hr, manager } = await server.createTeam();
+    const { hr, manager } = await server.seedTeam();
     await expect(deactivateUser(hr, manager, { id: randomUUID() })).rejects.toMatchObject({ status: 404 });
   });
 });
 
 describe('reactivation', () => {
   test('lets the person sign in again', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const { email } = employee;
     await deactivateUser(hr, employee);
     await reactivateUser(hr, employee);
@@ -249,14 +249,14 @@ describe('reactivation', () => {
   });
 
   test('does not revive an earlier token', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await deactivateUser(hr, employee);
     await reactivateUser(hr, employee);
     await expect(employee.call('GET /me')).rejects.toMatchObject({ status: 401 });
   });
 
   test('is refused once the person is erased', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await deactivateAndErase(hr, employee);
     await expect(reactivateUser(hr, employee)).rejects.toMatchObject({ code: 'privacy_person_erased' });
   });

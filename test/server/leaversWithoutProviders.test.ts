@@ -13,7 +13,7 @@ test('a leaver’s card is flagged, and never shown as frozen', async () => {
 });
 
 test('a contribution that the leaver had not confirmed stays visible as unconfirmed', async () => {
-  const { hr, employee, colleague } = await server.createTeam();
+  const { hr, employee, colleague } = await server.seedTeam();
   await createContribution(colleague, await createPool(employee));
   await deactivateUser(hr, employee);
   expect((await getDeparture(hr, employee)).pools).toMatchObject([

@@ -7,13 +7,13 @@ const server = await startSuiteServer();
 const trip = { origin: 'Lyon', destination: 'Grenoble', distanceKm: '112.5' };
 
 async function createTeamWithRate(mileageRate = '0.529') {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await team.hr.call('PATCH /company', { body: { mileageRate } });
   return team;
 }
 
 test('mileage is refused until HR sets a rate', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await expect(createLine(employee, { trip })).rejects.toMatchObject({ code: 'mileage_rate_not_set' });
 });
 

@@ -20,7 +20,7 @@ beforeEach(() => server.clock.setTime('2027-03-10T10:00:00Z'));
 
 describe('bank details', () => {
   test('an IBAN typed with spaces and in lower case is returned masked', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await setBankDetails(server, employee, { iban: 'fr76 3000 6000 0112 3456 7890 189' });
     expect((await employee.call('GET /me/money')).bankDetails).toEqual({
       maskedIban: 'FR76 •••• 0189',
@@ -31,7 +31,7 @@ describe('bank details', () => {
   });
 
   test('wrong check digits are refused without using up the code', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await requestBankCode(server, employee);
     await expect(
       putBankDetails(employee, code, { iban: 'FR7730006000011234567890189' }),
@@ -40,7 +40,7 @@ describe('bank details', () => {
   });
 
   test('a wrong code is a 422 on the code field', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await expect(putBankDetails(employee, '000000')).rejects.toMatchObject({
       status: 422,
       body: { field: 'code' },
@@ -48,14 +48,14 @@ describe('bank details', () => {
   });
 
   test('five wrong tries invalidate the code', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await requestBankCode(server, employee);
     await Promise.allSettled(Array.from({ length: 5 }, () => putBankDetails(employee, 'wrong')));
     await expect(putBankDetails(employee, code)).rejects.toMatchObject({ code: 'bank_code_invalid' });
   });
 
   test('a code works once', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const code = await requestBankCode(server, employee);
     await putBankDetails(employee, code);
     await expect(putBankDetails(employee, code, { iban: ibans.german })).rejects.toMatchObject({
@@ -64,7 +64,7 @@ describe('bank details', () => {
   });
 
   test('a sign-in code works too', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     const [code] = await Promise.all([
       server.inbox.waitForCode(employee.email),
       server.anonymous.call('POST /auth/code', { body: { email: employee.email } }),
@@ -73,7 +73,7 @@ describe('bank details', () => {
   });
 
   test('the mail with the code says what it is for', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await requestBankCode(server, employee);
     expect(server.inbox.messages.findLast(({ to }) => to === employee.email).text).toContain(
       'to change your bank details',
@@ -81,7 +81,7 @@ describe('bank details', () => {
   });
 
   test('a change is mailed without the IBAN, even with e-mail turned off', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await employee.call('PATCH /me', { body: { emailEnabled: false } });
     await setBankDetails(server, employee);
     const findNotice = () =>
@@ -95,7 +95,7 @@ describe('bank details', () => {
 
 describe('the company’s IBAN', () => {
   test('is checked', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(setCompanyIban(hr, 'FR00 1234')).rejects.toMatchObject({
       status: 422,
       body: { field: 'iban' },
@@ -119,13 +119,13 @@ describe('the company’s IBAN', () => {
 
 describe('my money', () => {
   test('what is owed leaves out card lines', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createApprovedReport(team, [{ amountCents: 12_00 }, { paidWith: 'card' }]);
     expect((await team.employee.call('GET /me/money')).owed.totalCents).toBe(12_00);
   });
 
   test('what is under review sums submitted reports and requests, but no draft', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await createDraftReport(employee);
     await createSubmittedReport(employee);
     await submitAdvance(employee);

@@ -13,7 +13,7 @@ function listMail({ email }) {
 }
 
 test('a submission reaches the manager’s socket in their language', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   await manager.call('PATCH /me', { body: { language: 'fr' } });
   const socket = await openTestSocket(manager);
   const { id } = await createSubmittedReport(employee);
@@ -28,7 +28,7 @@ test('a submission reaches the manager’s socket in their language', async () =
 });
 
 test('a submission sends nothing to an unrelated colleague', async () => {
-  const { employee, colleague } = await server.createTeam();
+  const { employee, colleague } = await server.seedTeam();
   const socket = await openTestSocket(colleague);
   await createSubmittedReport(employee);
   // Events arrive in order, so this one shows that any earlier one has arrived.
@@ -37,13 +37,13 @@ test('a submission sends nothing to an unrelated colleague', async () => {
 });
 
 test('a decision marks the review notification read', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   await approveReport(manager, await createSubmittedReport(employee));
   expect((await manager.call('GET /notifications')).items).toMatchObject([{ read: true }]);
 });
 
 test('what needs action is mailed once, with a link to its target', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id } = await createSubmittedReport(team.employee);
   await Promise.all([server.runJobs(team), server.runJobs(team)]);
   expect(listMail(team.manager)).toMatchObject([
@@ -52,14 +52,14 @@ test('what needs action is mailed once, with a link to its target', async () => 
 });
 
 test('a rejection’s mail leaves out the reason', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await rejectReport(team.manager, await createSubmittedReport(team.employee), 'Confidential reason');
   await server.runJobs(team);
   expect(listMail(team.employee)).toMatchObject([{ text: expect.not.stringContaining('Confidential') }]);
 });
 
 test('a user who turned mail off gets none', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await team.manager.call('PATCH /me', { body: { emailEnabled: false } });
   await createSubmittedReport(team.employee);
   await server.runJobs(team);
@@ -67,7 +67,7 @@ test('a user who turned mail off gets none', async () => {
 });
 
 test('a failed mail is sent by a later run', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await createSubmittedReport(team.employee);
   vi.spyOn(server.services.mailer, 'send').mockRejectedValueOnce(new Error('SMTP is unavailable'));
   await server.runJobs(team);

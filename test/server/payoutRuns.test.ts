@@ -67,7 +67,7 @@ describe('creation', () => {
   });
 
   test('transfers need the company’s IBAN', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await setBankDetails(server, team.employee);
     await createApprovedReport(team);
     await expect(createRun(team.hr)).rejects.toMatchObject({ code: 'payout_company_iban_required' });

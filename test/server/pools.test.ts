@@ -8,7 +8,7 @@ import { openTestSocket } from '../support/testServer';
 
 const server = await startSuiteServer();
 const provider = server.fakes.paymentProvider;
-const team = await server.createTeam({ timeZone: 'Asia/Tokyo' });
+const team = await server.seedTeam({ timeZone: 'Asia/Tokyo' });
 const { employee: owner, colleague, manager, hr } = team;
 
 afterEach(() => {

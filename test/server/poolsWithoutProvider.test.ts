@@ -3,7 +3,7 @@ import { createContribution, createPool, getPool } from '../support/pools';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer({ providers: { paymentProvider: undefined } });
-const { employee: owner, colleague } = await server.createTeam();
+const { employee: owner, colleague } = await server.seedTeam();
 
 async function createPendingContribution() {
   const pool = await createPool(owner);

@@ -19,7 +19,7 @@ async function createDistinctReports(owner, merchants = ['Bakery', 'Kiosk']) {
 }
 
 test('the queue says which reports are flagged', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   await createSubmittedReport(employee, [{ merchant: 'Kiosk' }]);
   await createSubmittedReport(employee, [{}, {}]);
   expect((await manager.call('GET /expense-reports/queue')).items).toMatchObject([
@@ -29,7 +29,7 @@ test('the queue says which reports are flagged', async () => {
 });
 
 test('the queue’s query count does not grow with its reports', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   await createSubmittedReport(employee);
   const initialCount = await countQueries(() => manager.call('GET /expense-reports/queue'));
   await createDistinctReports(employee, ['A', 'B', 'C', 'D', 'E']);
@@ -40,7 +40,7 @@ test('the queue’s query count does not grow with its reports', async () => {
 });
 
 test('each report of a batch gets its own recorded decision', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   const reports = await createDistinctReports(employee);
   await approveReports(manager, reports);
   for (const report of reports)
@@ -51,7 +51,7 @@ test('each report of a batch gets its own recorded decision', async () => {
 });
 
 test('a stale report is skipped and the others are approved', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   const [staleReport, currentReport] = await createDistinctReports(employee);
   await employee.call('POST /expense-reports/:id/withdraw', { params: { id: staleReport.id } });
   await submitReport(employee, staleReport);
@@ -62,7 +62,7 @@ test('a stale report is skipped and the others are approved', async () => {
 });
 
 test('a report that became flagged after the reviewer saw it is skipped', async () => {
-  const { employee, colleague, manager } = await server.createTeam();
+  const { employee, colleague, manager } = await server.seedTeam();
   const report = await createSubmittedReport(employee);
   await createSubmittedReport(colleague);
   expect(await approveReports(manager, [report])).toMatchObject({
@@ -72,14 +72,14 @@ test('a report that became flagged after the reviewer saw it is skipped', async 
 });
 
 test('a repeated batch does not take the next step', async () => {
-  const { employee, hr } = await server.createTeam();
+  const { employee, hr } = await server.seedTeam();
   const report = await createSubmittedReport(employee);
   await Promise.all([approveReports(hr, [report]), approveReports(hr, [report])]);
   expect((await getReport(hr, report)).status).toBe('manager_approved');
 });
 
 test('a batch skips the reviewer’s own report', async () => {
-  const { hr } = await server.createTeam();
+  const { hr } = await server.seedTeam();
   expect((await approveReports(hr, [await createSubmittedReport(hr)])).skipped).toMatchObject([
     { code: 'own_request' },
   ]);

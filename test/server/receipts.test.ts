@@ -34,7 +34,7 @@ async function readUploadedFile(owner: UserClient, id: string) {
 }
 
 async function readFile(bytes: Buffer) {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   return readUploadedFile(employee, await employee.uploadFile(bytes));
 }
 
@@ -81,7 +81,7 @@ test('a scanned PDF is read from its image', async () => {
 });
 
 test('a blank photo of 48 megapixels is read as empty', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   expect(await readUploadedFile(employee, await uploadBlankPhoto(employee, 8000, 6000))).toEqual({
     status: 'done',
     ...emptyFields,
@@ -89,7 +89,7 @@ test('a blank photo of 48 megapixels is read as empty', async () => {
 });
 
 test('a corrupt file fails its own reading and not the next', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const corruptId = await uploadBlankPhoto(employee);
   await server.runSql(employee, 'update files set bytes = $1 where id = $2', [
     Buffer.from('corrupt'),
@@ -102,7 +102,7 @@ test('a corrupt file fails its own reading and not the next', async () => {
 });
 
 test('starting a reading does not wait for it', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   expect(await startReading(employee, await uploadBlankPhoto(employee))).toEqual({
     status: 'pending',
     ...emptyFields,
@@ -110,19 +110,19 @@ test('starting a reading does not wait for it', async () => {
 });
 
 test('starting a reading again returns its result', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const id = await employee.uploadFile(await drawInvoicePdf(content));
   const reading = await readUploadedFile(employee, id);
   expect(await startReading(employee, id)).toEqual(reading);
 });
 
 test('a reading that was never started is not found', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   await expect(getReading(employee, await uploadBlankPhoto(employee))).rejects.toMatchObject({ status: 404 });
 });
 
 test('the uploader is told to refetch when a reading ends', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const socket = await openTestSocket(employee);
   onTestFinished(() => void socket.close());
   await startReading(employee, await uploadBlankPhoto(employee));
@@ -130,7 +130,7 @@ test('the uploader is told to refetch when a reading ends', async () => {
 });
 
 test('a user with too many pending readings cannot start another', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   for (let count = 0; count < maxPendingReadingsPerUser; count += 1) await insertLeasedReading(employee);
   await expect(startReading(employee, await uploadBlankPhoto(employee))).rejects.toMatchObject({
     status: 422,
@@ -139,14 +139,14 @@ test('a user with too many pending readings cannot start another', async () => {
 });
 
 test('a reading that another node has leased is not claimed', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const id = await insertLeasedReading(employee);
   await server.runJobs(employee);
   expect(await getReading(employee, id)).toMatchObject({ status: 'pending' });
 });
 
 test('an expired lease is claimed by one of two concurrent jobs', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const id = await insertLeasedReading(employee);
   server.clock.advanceTime(leaseDurationMs);
   await Promise.all([server.runJobs(employee), server.runJobs(employee)]);
@@ -157,7 +157,7 @@ test('an expired lease is claimed by one of two concurrent jobs', async () => {
 });
 
 test('a reading fails once its last lease expires', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const id = await insertLeasedReading(employee, maxAttemptCount);
   server.clock.advanceTime(leaseDurationMs);
   await server.runJobs(employee);

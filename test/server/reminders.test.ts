@@ -25,7 +25,7 @@ async function deliverReminderMail(user) {
 
 describe('a reviewer', () => {
   async function createTeamWithReport() {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     return { ...team, report: await createSubmittedReport(team.employee) };
   }
 
@@ -51,7 +51,7 @@ describe('a reviewer', () => {
   });
 
   test('is reminded of a loan', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { id } = await submitAdvance(team.employee);
     await runJobsAfterDays(team, 3);
     expect(await listReminders(team.manager)).toMatchObject([

@@ -41,7 +41,7 @@ async function downloadPageTexts(viewer, report, language = 'en') {
 }
 
 test('a foreign line shows its rate, VAT, converted amount and original amount', async () => {
-  const { employee, hr } = await server.createTeam();
+  const { employee, hr } = await server.seedTeam();
   await setRate(hr, 'GBP', '0.8');
   const report = await createDraftReport(employee, [{ currency: 'GBP', amountCents: 12_00, vatCents: 2_00 }]);
   const [text] = await downloadPageTexts(employee, report);
@@ -49,7 +49,7 @@ test('a foreign line shows its rate, VAT, converted amount and original amount',
 });
 
 test('a mileage line shows its trip instead of a missing receipt', async () => {
-  const { employee, hr } = await server.createTeam();
+  const { employee, hr } = await server.seedTeam();
   await hr.call('PATCH /company', { body: { mileageRate: '0.529' } });
   const trip = { origin: 'Lyon', destination: 'Vienne', distanceKm: '42.5' };
   const [text] = await downloadPageTexts(employee, await createDraftReport(employee, [{ trip }]));
@@ -64,7 +64,7 @@ test('the totals separate the company card from own money', async () => {
 });
 
 test('the decisions are listed in order, with the reason of a rejection', async () => {
-  const { employee, manager } = await server.createTeam();
+  const { employee, manager } = await server.seedTeam();
   const report = await rejectReport(manager, await createSubmittedReport(employee), 'Wrong date');
   await approveReport(manager, await submitReport(employee, report));
   const [text] = await downloadPageTexts(manager, report);
@@ -74,7 +74,7 @@ test('the decisions are listed in order, with the reason of a rejection', async 
 });
 
 test('the PDF is in the caller’s language', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const [text] = await downloadPageTexts(employee, await createDraftReport(employee), 'fr');
   expect(text).toContain('À rembourser 10,00 €');
 });
@@ -83,13 +83,13 @@ test.each([
   ['Łódź Кафе Ελλάς', 'Łódź Кафе Ελλάς'],
   ['すし', 'sushi'],
 ])('the merchant %s is printed as %s', async (merchant, expectedText) => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const [text] = await downloadPageTexts(employee, await createDraftReport(employee, [{ merchant }]));
   expect(text).toContain(expectedText);
 });
 
 test('every page of every receipt is included', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const report = await createDraftReport(employee, [
     { receiptId: await uploadPhoto(employee) },
     { receiptId: await employee.uploadFile(await drawInvoicePdf(lineFields, 3)) },
@@ -99,7 +99,7 @@ test('every page of every receipt is included', async () => {
 });
 
 test('a receipt that cannot be decoded is replaced with a notice', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const report = await createDraftReport(employee, [{ receiptId: await uploadPhoto(employee) }]);
   await server.runSql(
     employee,
@@ -109,13 +109,13 @@ test('a receipt that cannot be decoded is replaced with a notice', async () => {
 });
 
 test('a table that spans pages repeats its header', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const report = await createDraftReport(employee, Array(5).fill({ note: 'note\n'.repeat(200) }));
   expect((await downloadPageTexts(employee, report))[1]).toMatch(/^# Date Expense Paid with VAT Amount/);
 });
 
 test('more than 1,000 receipt pages are refused', async () => {
-  const { employee } = await server.createTeam();
+  const { employee } = await server.seedTeam();
   const { id } = await createDraftReport(employee, [{ receiptId: await uploadPhoto(employee) }]);
   await server.runSql(employee, 'update files set page_count = 1001');
   await expect(employee.call('GET /expense-reports/:id/pdf', { params: { id } })).rejects.toMatchObject({

@@ -4,7 +4,7 @@ import { acceptRequest, createRide, getRide, requestSeat, rideFields } from '../
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
-const { employee: driver, colleague: passenger, manager, otherManager, hr } = await server.createTeam();
+const { employee: driver, colleague: passenger, manager, otherManager, hr } = await server.seedTeam();
 
 async function createRideWithPassengers(passengers, fields = {}) {
   const ride = await createRide(driver, fields);

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { startSuiteServer } from '../support/suiteServer';
 
 const server = await startSuiteServer();
-const team = await server.createTeam();
-const otherTeam = await server.createTeam();
+const team = await server.seedTeam();
+const otherTeam = await server.seedTeam();
 
 test('every company table has the forced isolation policy', async () => {
   const tablesWithoutPolicy = await server.runSql(

@@ -7,7 +7,7 @@ const server = await startSuiteServer();
 
 describe('duplicate flags', () => {
   test('the same file uploaded twice is flagged on the draft', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await createLine(employee, { receiptId: await uploadPhoto(employee) });
     const line = await createLine(employee, { merchant: 'Kiosk', receiptId: await uploadPhoto(employee) });
     expect(line.flags).toEqual(['duplicate_receipt']);
@@ -20,13 +20,13 @@ describe('duplicate flags', () => {
     [{ amountCents: 10_01 }, []],
     [{ currency: 'GBP' }, []],
   ])('a second line with %j has the flags %j', async (overrides, expectedFlags) => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await createLine(employee);
     expect((await createLine(employee, overrides)).flags).toEqual(expectedFlags);
   });
 
   test('a submitted line becomes flagged when a colleague claims the same file', async () => {
-    const { employee, colleague, manager } = await server.createTeam();
+    const { employee, colleague, manager } = await server.seedTeam();
     const report = await createSubmittedReport(employee, [{ receiptId: await uploadPhoto(employee) }]);
     await createSubmittedReport(colleague, [{ receiptId: await uploadPhoto(colleague) }]);
     expect((await getReport(manager, report)).lines).toEqual([
@@ -35,20 +35,20 @@ describe('duplicate flags', () => {
   });
 
   test('a colleague’s draft raises no flag', async () => {
-    const { employee, colleague } = await server.createTeam();
+    const { employee, colleague } = await server.seedTeam();
     await createLine(colleague, { receiptId: await uploadPhoto(colleague) });
     expect((await createLine(employee, { receiptId: await uploadPhoto(employee) })).flags).toEqual([]);
   });
 
   test('the owner’s draft raises no flag for a reviewer', async () => {
-    const { employee, manager } = await server.createTeam();
+    const { employee, manager } = await server.seedTeam();
     const report = await createSubmittedReport(employee);
     await createLine(employee);
     expect((await getReport(manager, report)).lines).toMatchObject([{ flags: [] }]);
   });
 
   test('a flag clears when the other claim is rejected', async () => {
-    const { employee, colleague, otherManager } = await server.createTeam();
+    const { employee, colleague, otherManager } = await server.seedTeam();
     const otherReport = await createSubmittedReport(colleague);
     const report = await createSubmittedReport(employee);
     expect(report.lines).toMatchObject([{ flags: ['duplicate_expense'] }]);
@@ -71,20 +71,20 @@ describe('a merchant’s category', () => {
   }
 
   test('is the one that the company last chose', async () => {
-    const { employee, colleague } = await server.createTeam();
+    const { employee, colleague } = await server.seedTeam();
     await createSubmittedReport(employee, [{ category: 'meal' }]);
     await createSubmittedReport(colleague, [{ category: 'lodging' }]);
     expect(await getCategory(employee)).toBe('lodging');
   });
 
   test('ignores a colleague’s draft', async () => {
-    const { employee, colleague } = await server.createTeam();
+    const { employee, colleague } = await server.seedTeam();
     await createLine(colleague);
     expect(await getCategory(employee)).toBeNull();
   });
 
   test('ignores an own draft that kept the default', async () => {
-    const { employee } = await server.createTeam();
+    const { employee } = await server.seedTeam();
     await createLine(employee, { category: 'fuel' });
     await createLine(employee, { category: 'other' });
     expect(await getCategory(employee)).toBe('fuel');

@@ -11,7 +11,7 @@ import {
 import { openTestSocket } from '../support/testServer';
 
 const server = await startSuiteServer();
-const team = await server.createTeam();
+const team = await server.seedTeam();
 const { hr } = team;
 const users = await Promise.all(Array.from({ length: 15 }, (_value, index) => team.addUser(`User ${index}`)));
 

@@ -30,13 +30,13 @@ async function listDeliveredNotifications(team) {
 
 describe('building', () => {
   test('a repeated create returns the same survey', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const survey = await createDraftSurvey(hr, { id: randomUUID() });
     expect(await createDraftSurvey(hr, { id: survey.id })).toEqual(survey);
   });
 
   test('editing a draft replaces its questions, in order', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const questions = [questionByKind.text, questionByKind.single];
     expect(await updateSurvey(hr, await createDraftSurvey(hr), { questions })).toMatchObject({ questions });
   });
@@ -46,14 +46,14 @@ describe('building', () => {
     ['survey_options_repeated', 'multi', ['Yes', ' yes']],
     ['survey_options_unexpected', 'scale', ['Low', 'High']],
   ])('%s refuses a %s question with options %j', async (code, kind, options) => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(
       createDraftSurvey(hr, { questions: [{ ...questionByKind[kind], options }] }),
     ).rejects.toMatchObject({ status: 422, code });
   });
 
   test('a survey without questions cannot be opened', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(createOpenSurvey(hr, { questions: [] })).rejects.toMatchObject({ code: 'survey_empty' });
   });
 
@@ -62,14 +62,14 @@ describe('building', () => {
     ['questions', [questionByKind.text]],
     ['opensAt', getInstantInDays(1)],
   ])('%s locks at opening', async (field, value) => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     await expect(updateSurvey(hr, await createOpenSurvey(hr), { [field]: value })).rejects.toMatchObject({
       code: 'survey_field_locked',
     });
   });
 
   test('an open survey cannot be deleted', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const { id } = await createOpenSurvey(hr);
     await expect(hr.call('DELETE /surveys/:id', { params: { id } })).rejects.toMatchObject({
       code: 'survey_already_opened',
@@ -77,7 +77,7 @@ describe('building', () => {
   });
 
   test('a closed survey cannot be opened again', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const { id } = await closeSurvey(hr, await createOpenSurvey(hr));
     await expect(hr.call('POST /surveys/:id/open', { params: { id } })).rejects.toMatchObject({
       code: 'survey_closed',
@@ -85,7 +85,7 @@ describe('building', () => {
   });
 
   test('a survey past closesAt cannot be extended', async () => {
-    const { hr } = await server.createTeam();
+    const { hr } = await server.seedTeam();
     const survey = await createOpenSurvey(hr);
     server.clock.advanceTime(8 * millisecondsPerDay);
     await expect(updateSurvey(hr, survey, { closesAt: getInstantInDays(20) })).rejects.toMatchObject({
@@ -96,13 +96,13 @@ describe('building', () => {
 
 describe('announcing', () => {
   test('opening notifies the company once', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const { id } = await createOpenSurvey(team.hr);
     expect(await listDeliveredNotifications(team)).toMatchObject([{ targetType: 'survey', targetId: id }]);
   });
 
   test('a scheduled survey is announced at opensAt', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     await createOpenSurvey(team.hr, { opensAt: getInstantInDays(1) });
     expect(await listDeliveredNotifications(team)).toHaveLength(0);
     server.clock.advanceTime(2 * millisecondsPerDay);
@@ -110,14 +110,14 @@ describe('announcing', () => {
   });
 
   test('a scheduled survey is listed only for HR', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     await createOpenSurvey(hr, { opensAt: getInstantInDays(1) });
     expect((await hr.call('GET /surveys')).items).toMatchObject([{ phase: 'scheduled' }]);
     expect((await employee.call('GET /surveys')).items).toEqual([]);
   });
 
   test('listOpenSurveys returns only what the actor can still answer', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const { id } = await createOpenSurvey(hr);
     await submitAnswers(employee, await createOpenSurvey(hr), [3]);
     await closeSurvey(hr, await createOpenSurvey(hr));
@@ -130,7 +130,7 @@ describe('announcing', () => {
 
 describe('answering', () => {
   test('of two simultaneous submissions by one person, one counts', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const survey = await createOpenSurvey(hr, { anonymous: false });
     const outcomes = await Promise.allSettled([
       submitAnswers(employee, survey, [3]),
@@ -141,7 +141,7 @@ describe('answering', () => {
   });
 
   test('answers before opensAt are refused', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const survey = await createOpenSurvey(hr, { opensAt: getInstantInDays(1) });
     await expect(submitAnswers(employee, survey, [3])).rejects.toMatchObject({
       status: 422,
@@ -150,7 +150,7 @@ describe('answering', () => {
   });
 
   test('answers after closesAt are refused', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const survey = await createOpenSurvey(hr);
     server.clock.advanceTime(8 * millisecondsPerDay);
     await expect(submitAnswers(employee, survey, [3])).rejects.toMatchObject({
@@ -171,13 +171,13 @@ describe('answering', () => {
     ['text', 3, 'survey_answer_invalid'],
     ['text', 'a\u0000b', 'text_invalid'],
   ])('a required %s question refuses %j', async (kind, value, code) => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const survey = await createOpenSurvey(hr, { questions: [questionByKind[kind]] });
     await expect(submitAnswers(employee, survey, [value])).rejects.toMatchObject({ status: 422, code });
   });
 
   test('an answer to another survey’s question is refused', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const { id } = await createOpenSurvey(hr);
     const { questions } = await createOpenSurvey(hr);
     await expect(submitAnswers(employee, { id, questions }, [3])).rejects.toMatchObject({
@@ -186,7 +186,7 @@ describe('answering', () => {
   });
 
   test('a cleared optional answer is not stored', async () => {
-    const team = await server.createTeam();
+    const team = await server.seedTeam();
     const questions = Object.values(questionByKind).map((question) => ({ ...question, required: false }));
     await submitAnswers(team.employee, await createOpenSurvey(team.hr, { questions }), [null, [], 4, ' ']);
     expect(await server.runSql(team, 'select value from survey_answers')).toEqual([{ value: 4 }]);
@@ -195,7 +195,7 @@ describe('answering', () => {
 
 describe('results of a named survey', () => {
   test('count every answer from the first', async () => {
-    const { hr, employee, colleague } = await server.createTeam();
+    const { hr, employee, colleague } = await server.seedTeam();
     const survey = await createOpenSurvey(hr, { anonymous: false, questions: Object.values(questionByKind) });
     await submitAnswers(employee, survey, ['Home', ['Train', 'Bike'], 5, 'More plants']);
     await submitAnswers(colleague, survey, ['Home', ['Train'], 2, 'Fewer meetings']);
@@ -209,7 +209,7 @@ describe('results of a named survey', () => {
   });
 
   test('name each answer’s author', async () => {
-    const { hr, employee } = await server.createTeam();
+    const { hr, employee } = await server.seedTeam();
     const survey = await createOpenSurvey(hr, { anonymous: false });
     await submitAnswers(employee, survey, [4]);
     expect(await listAnswers(hr, survey.questions[0])).toMatchObject([

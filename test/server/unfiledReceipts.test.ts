@@ -48,7 +48,7 @@ async function listUnfiledReceipts(owner) {
 }
 
 test('a complete reading replaces its receipt with a converted draft line', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await setRate(team.hr, 'GBP', '0.87058');
   const { id } = await addReadReceipt(team, { currency: 'GBP' });
   await fileReceipts(team);
@@ -59,7 +59,7 @@ test('a complete reading replaces its receipt with a converted draft line', asyn
 });
 
 test('the line says what was read until its owner saves it', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await addReadReceipt(team, { currency: null });
   await fileReceipts(team);
   const [line] = await listLines(team.employee);
@@ -68,7 +68,7 @@ test('the line says what was read until its owner saves it', async () => {
 });
 
 test('the line takes its merchant’s category', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   await createSubmittedReport(team.colleague, [{ category: 'lodging' }]);
   await addReadReceipt(team);
   await fileReceipts(team);
@@ -91,14 +91,14 @@ test.each([
   { date: '2100-01-01' },
   { status: 'failed', amountCents: null },
 ])('a reading with %j leaves the receipt for its owner to complete', async (overrides) => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id } = await addReadReceipt(team, overrides);
   await fileReceipts(team);
   expect(await listUnfiledReceipts(team.employee)).toMatchObject([{ id, status: 'incomplete' }]);
 });
 
 test('a reading does not overwrite the line that the owner entered meanwhile', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const receipt = await addReadReceipt(team);
   await createLine(team.employee, { ...receipt, amountCents: 7_00 });
   await fileReceipts(team);
@@ -106,7 +106,7 @@ test('a reading does not overwrite the line that the owner entered meanwhile', a
 });
 
 test('a create that is repeated after filing adds nothing', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id, receiptId } = await addReadReceipt(team);
   await fileReceipts(team);
   await createUnfiledReceipt(team.employee, receiptId, id);
@@ -114,13 +114,13 @@ test('a create that is repeated after filing adds nothing', async () => {
 });
 
 test('a colleague cannot take an unfiled receipt’s id', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   const { id } = await addReadReceipt(team);
   await expect(createLine(team.colleague, { id })).rejects.toMatchObject({ status: 409 });
 });
 
 test('a receipt beyond the reading queue’s limit is kept', async () => {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   for (let index = 0; index <= maxPendingReadingsPerUser; index += 1)
     await createUnfiledReceipt(team.employee, await uploadBlankPhoto(team.employee, 8, 8));
   await fileReceipts(team);

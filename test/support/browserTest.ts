@@ -29,7 +29,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   async team({ server }, provide) {
-    await provide(await server.createTeam());
+    await provide(await server.seedTeam());
     server.clock.resetTime();
   },
 

@@ -76,6 +76,6 @@ export async function issueCard(server: TestServer, team: Team) {
 }
 
 export async function createTeamWithCard(server: TestServer) {
-  const team = await server.createTeam();
+  const team = await server.seedTeam();
   return { ...team, card: await issueCard(server, team) };
 }

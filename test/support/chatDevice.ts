@@ -100,7 +100,7 @@ export async function openChatDevice(user: UserClient, groupId: string) {
         payload: { groupId, kind: 'text', body },
         file: null,
       }),
-    async connectSocket() {
+    async openChatSocket() {
       if (!socket.connected) await new Promise((resolve) => socket.once('connect', resolve).connect());
     },
     async loadAllMessages() {

@@ -33,7 +33,7 @@ export async function setBankDetails(server: TestServer, user: UserClient, overr
 
 /** The company and `employee` have an IBAN, and `colleague` has none. Sessions outlive moves of the clock. */
 export async function createPayoutTeam(server: TestServer, companyOverrides = {}) {
-  const team = await server.createTeam(companyOverrides);
+  const team = await server.seedTeam(companyOverrides);
   await extendSessions(server, team.companyId);
   await setCompanyIban(team.hr);
   await setBankDetails(server, team.employee);

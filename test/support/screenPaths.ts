@@ -12,7 +12,9 @@ async function loadScreenTable() {
         name: 'table-only',
         setup({ onResolve, onLoad }) {
           onResolve({ filter: /^[^.]|\/screens\/|Navigator$/ }, ({ path }) => ({ path, namespace: 'empty' }));
-          onLoad({ filter: /./, namespace: 'empty' }, () => ({ contents: 'module.exports = { lazy() {} };' }));
+          onLoad({ filter: /./, namespace: 'empty' }, () => ({
+            contents: 'module.exports = { lazy() {} };',
+          }));
         },
       },
     ],

@@ -14,7 +14,7 @@ import {
 import { createTestDatabase } from './templateDatabase';
 
 /** A new company: `employee` reports to `manager`, and `colleague` to `otherManager`. */
-async function createTeam(server: LocalServer, companyOverrides = {}) {
+async function seedTeam(server: LocalServer, companyOverrides = {}) {
   const domain = `c${randomBytes(4).toString('hex')}.example`;
   const company = { name: 'Acme', domain, currency: 'EUR', timeZone: 'Europe/Paris', ...companyOverrides };
   const hr = await registerCompany(server, { ...company, hrName: 'Hanna Reyes', hrEmail: `hr@${domain}` });
@@ -34,7 +34,7 @@ async function createTeam(server: LocalServer, companyOverrides = {}) {
   return { companyId: hr.companyId, domain, hr, manager, otherManager, employee, colleague, addUser };
 }
 
-export type Team = Awaited<ReturnType<typeof createTeam>>;
+export type Team = Awaited<ReturnType<typeof seedTeam>>;
 
 /** Resolves with a connected socket whose `events` collects every `[name, payload]` that it receives. */
 export function openTestSocket(client: HttpClient, options = {}) {
@@ -60,7 +60,7 @@ export async function startTestServer(options?: LocalServerOptions) {
   return {
     ...server,
     anonymous: new HttpClient(server.url),
-    createTeam: (companyOverrides = {}) => createTeam(server, companyOverrides),
+    seedTeam: (companyOverrides = {}) => seedTeam(server, companyOverrides),
     /** Runs SQL inside one company and returns the rows, with camel-case keys. */
     async runSql({ companyId }: Team | UserClient, text: string, values: unknown[] = []) {
       const scope = createCompanyScope(server.services, companyId);

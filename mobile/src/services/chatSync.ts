@@ -19,7 +19,7 @@ const pageSize = 30;
 type MessageQuery = ApiInput<'GET /groups/:id/messages'>['query'];
 
 /** Also erases the device's copy of a group that the user can no longer read. */
-async function fetchMessages(
+async function requestMessagePage(
   { api, queryClient }: Session,
   groupId: string,
   query: MessageQuery,
@@ -38,7 +38,7 @@ async function fetchLatestChanges(session: Session, groupId: string): Promise<Ch
   const { queryClient } = session;
   const { messages, revision, firstSequence } = readHistory(queryClient, groupId);
   if (firstSequence !== null) {
-    const changes = await fetchMessages(session, groupId, {
+    const changes = await requestMessagePage(session, groupId, {
       afterRevision: revision,
       limit: limits.pageSize,
     });
@@ -49,7 +49,7 @@ async function fetchLatestChanges(session: Session, groupId: string): Promise<Ch
     else if (!changes.nextCursor)
       return updateHistory(queryClient, groupId, (history) => applyChanges(history, changes));
   }
-  const page = await fetchMessages(session, groupId, { limit: pageSize });
+  const page = await requestMessagePage(session, groupId, { limit: pageSize });
   return updateHistory(queryClient, groupId, (history) => applyNewestPage(history, page));
 }
 
@@ -74,7 +74,7 @@ export function getHistoryQueryOptions(session: Session, groupId: string): Fetch
 export async function fetchOlderMessages(session: Session, groupId: string): Promise<void> {
   const { firstSequence } = readHistory(session.queryClient, groupId);
   if (firstSequence === null) return;
-  const page = await fetchMessages(session, groupId, { beforeSequence: firstSequence, limit: pageSize });
+  const page = await requestMessagePage(session, groupId, { beforeSequence: firstSequence, limit: pageSize });
   updateHistory(session.queryClient, groupId, (history) => applyOlderPage(history, page));
 }
 

@@ -8,6 +8,7 @@ import { ApprovalStatusPill } from '../../components/approvals/ApprovalStatusPil
 import { ApprovalTimeline } from '../../components/approvals/ApprovalTimeline';
 import { LineCard } from '../../components/expenses/LineCard';
 import { Column } from '../../components/Flex';
+import { ReportPdfButton } from '../../components/insights/ReportPdfButton';
 import { QueryState } from '../../components/QueryState';
 import { SectionTitle } from '../../components/SectionCard';
 import { useProfile } from '../../context/ProfileContext';
@@ -129,6 +130,7 @@ function ReportDetail({ report, fetchedAt, onRefresh }: DetailProps): ReactNode 
         ))}
       </Column>
       <ApprovalTimeline request={report} />
+      <ReportPdfButton report={report} />
       {isEditing && <EditReportModal report={report} onClose={() => setIsEditing(false)} />}
       {rejectModal}
     </ScrollPage>

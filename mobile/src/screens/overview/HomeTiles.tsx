@@ -72,7 +72,7 @@ export function HomeTiles({ home: { counts, card } }: Props): ReactNode {
           color="success"
           label={t('To pay')}
           value={formatCount(counts.toPay)}
-          onPress={() => navigation.navigate('Main', { screen: 'Approvals', params: { queue: 'to_pay' } })}
+          onPress={() => navigation.navigate('Main', { screen: 'Payouts' })}
         />
       )}
       <Tile

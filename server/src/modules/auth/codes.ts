@@ -1,5 +1,5 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
-import { millisecondsPerHour, millisecondsPerMinute } from '@parvis/core/rules/dates';
+import { millisecondsPerDay, millisecondsPerHour, millisecondsPerMinute } from '@parvis/core/rules/dates';
 import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../platform/context';
 import { RateLimitError } from '../../platform/errors';
@@ -9,6 +9,8 @@ export const codeLifetimeMinutes = 10;
 const maxWrongTriesPerCode = 5;
 const maxCodesPerHour = 10;
 const maxFailuresPerHour = 20;
+// The hourly limit alone would allow 480 guesses a day at each address.
+const maxFailuresPerDay = 50;
 
 type CodeRow = Selectable<Tables['signInCodes']>;
 
@@ -19,7 +21,7 @@ function hashCode(code: string, salt: Buffer): Promise<Buffer> {
   });
 }
 
-/** Locks the address's row, creating it if needed, and drops the times that are older than an hour. */
+/** Locks the address's row, creating it if needed, and drops the times that are older than a day. */
 async function lockCodeRow({ db, now }: Context, email: string): Promise<CodeRow> {
   const row = await db
     .insertInto('signInCodes')
@@ -27,7 +29,7 @@ async function lockCodeRow({ db, now }: Context, email: string): Promise<CodeRow
     .onConflict((conflict) => conflict.columns(['companyId', 'email']).doUpdateSet({ updatedAt: now }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  const windowStart = now.getTime() - millisecondsPerHour;
+  const windowStart = now.getTime() - millisecondsPerDay;
   return {
     ...row,
     issueTimes: row.issueTimes.filter((time) => time > windowStart),
@@ -43,16 +45,22 @@ async function updateCodeRow(
   await db.updateTable('signInCodes').set(changes).where('email', '=', email).execute();
 }
 
-function assertUnderHourlyLimit(times: number[], limit: number, now: Date): void {
-  if (times.length < limit) return;
-  throw new RateLimitError(Math.ceil((Math.min(...times) + millisecondsPerHour - now.getTime()) / 1000));
+/** Throws when the ascending `times` hold `limit` entries within the last `windowMs`. */
+function assertUnderLimit(times: number[], limit: number, windowMs: number, now: Date): void {
+  const waitMs = (times.at(-limit) ?? -Infinity) + windowMs - now.getTime();
+  if (waitMs > 0) throw new RateLimitError(Math.ceil(waitMs / 1000));
+}
+
+function assertUnderFailureLimits(failureTimes: number[], now: Date): void {
+  assertUnderLimit(failureTimes, maxFailuresPerDay, millisecondsPerDay, now);
+  assertUnderLimit(failureTimes, maxFailuresPerHour, millisecondsPerHour, now);
 }
 
 /** Returns a new code for `email`, which replaces any earlier one. */
 export async function issueCode(context: Context, email: string): Promise<string> {
   const { issueTimes, failureTimes } = await lockCodeRow(context, email);
-  assertUnderHourlyLimit(failureTimes, maxFailuresPerHour, context.now);
-  assertUnderHourlyLimit(issueTimes, maxCodesPerHour, context.now);
+  assertUnderFailureLimits(failureTimes, context.now);
+  assertUnderLimit(issueTimes, maxCodesPerHour, millisecondsPerHour, context.now);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomBytes(16);
@@ -75,7 +83,7 @@ async function matchesLiveCode(row: CodeRow, code: string, now: Date): Promise<b
 /** Returns `false` for a wrong code instead of throwing: the transaction must commit to count the failure. */
 export async function consumeCode(context: Context, email: string, code: string): Promise<boolean> {
   const row = await lockCodeRow(context, email);
-  assertUnderHourlyLimit(row.failureTimes, maxFailuresPerHour, context.now);
+  assertUnderFailureLimits(row.failureTimes, context.now);
 
   if (await matchesLiveCode(row, code, context.now)) {
     await context.db.deleteFrom('signInCodes').where('email', '=', email).execute();

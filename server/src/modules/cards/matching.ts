@@ -1,12 +1,11 @@
 import type { CardMatch } from '@parvis/core/api/cards';
 import { billedStatuses } from '@parvis/core/rules/cards';
-import { maxRateDeviationPercent } from '@parvis/core/rules/expenses';
+import { maxChargeDayDistance, maxRateDeviationPercent } from '@parvis/core/rules/expenses';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isOneOfLiterals } from '../../platform/database/expressions';
 
-// A bank books a purchase a few days after the date on its receipt.
-const maxDayDistance = sql.lit(5);
+const maxDayDistance = sql.lit(maxChargeDayDistance);
 
 /**
  * Relates a row of `card_transactions` to a row of `expense_lines` by amount. A statement may omit the
@@ -44,7 +43,7 @@ export const matchingCharge = sql<MatchingCharge | null>`(
 export const matchingLine = sql<CardMatch | null>`(
   select to_json(line) from (
     select id, date, merchant, amount_cents, currency from expense_lines
-    where user_id = cards.user_id and card_transaction_id is null
+    where user_id = cards.user_id and card_transaction_id is null and mileage_rate is null
       and ${isNearDate('expenseLines.date', 'cardTransactions.date')} and ${isChargeForLine}
       and (paid_with = 'card' or report_id is null
         or (select status from approvals where id = report_id) in ('draft', 'rejected'))

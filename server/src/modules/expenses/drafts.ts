@@ -24,7 +24,7 @@ export function assertReportSize(lineCount: number): void {
     throw new ApiError('report_too_long', { lineCount: limits.reportLines });
 }
 
-/** Recomputes a report from its lines, if it has any, and returns their count. */
+/** Recomputes a report from its lines and returns their count. */
 export async function updateReportTotals(context: Context, reportId: string): Promise<number> {
   const totals = await context.db
     .selectFrom('expenseLines')

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { type ApprovalStatus, isEditableStatus } from '@parvis/core/rules/approvals';
 import { isCharge } from '@parvis/core/rules/cards';
 import type { LineFlag } from '@parvis/core/rules/expenses';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor, Context, UserContext } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/expressions';
@@ -120,7 +120,13 @@ export async function getLineFlagsByReportId(
   context: Context,
   reportIds: string[],
 ): Promise<Map<string, LineFlag[]>> {
-  const rows = await selectLines(context).where(isAnyOf('reportId', reportIds)).execute();
+  // `offset 0` keeps PostgreSQL from evaluating each subquery twice, for the filter and for the output.
+  const lines = selectLines(context).where(isAnyOf('reportId', reportIds)).offset(sql.lit(0));
+  const rows = await context.db
+    .selectFrom(lines.as('line'))
+    .selectAll()
+    .where(sql<boolean>`num_nonnulls(duplicate_flag, rate_flag, charge, matching_charge) > 0`)
+    .execute();
   return new Map(
     reportIds.map((id) => {
       const flags = rows.filter(({ reportId }) => reportId === id).flatMap(listLineFlags);

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import type { Tables } from '../../schema/tables';
+import { camelCaseResults, SnakeCaseDialect } from './naming';
 
 export type Database = Kysely<Tables>;
 
@@ -46,7 +47,7 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
 export function createDatabase(pool: pg.Pool): Database {
   const preparingPool = { connect: () => pool.connect().then(wrapClient), end: () => pool.end() };
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparingPool }),
-    plugins: [new CamelCasePlugin()],
+    dialect: new SnakeCaseDialect({ pool: preparingPool }),
+    plugins: [camelCaseResults],
   });
 }
