@@ -23,6 +23,7 @@ export async function startProductionServer(
     // Outside the repository's root, so a developer's `.env` is not read.
     cwd: new URL('.', import.meta.url),
     env: {
+      MALLOC_ARENA_MAX: '2',
       MAIL_FROM: 'parvis@localhost.example',
       PUBLIC_URL: 'http://localhost',
       PORT: '0',

@@ -1,6 +1,6 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 type Props = { children: ReactNode };
 
@@ -8,10 +8,12 @@ type Props = { children: ReactNode };
 export function TabScene({ children }: Props): ReactNode {
   const { key } = useRoute();
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
-  return <View style={isSelected ? styles.selected : styles.hidden}>{children}</View>;
+  return <View style={[styles.scene, !isSelected && hiddenStyle]}>{children}</View>;
 }
 
+// Unlike `display: 'none'`, this keeps the tab's layout and scroll position. A phone detaches the tab itself.
+const hiddenStyle = Platform.select<object>({ web: { visibility: 'hidden' } });
+
 const styles = StyleSheet.create({
-  selected: { flex: 1 },
-  hidden: { display: 'none' },
+  scene: { flex: 1 },
 });

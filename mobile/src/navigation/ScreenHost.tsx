@@ -1,5 +1,5 @@
 import { hasAccess } from '@parvis/core/rules/people';
-import { type ComponentType, type ReactNode, Suspense } from 'react';
+import { type ComponentType, memo, type ReactNode, Suspense, useDeferredValue } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LoadingState, UnavailableState } from '../components/QueryState';
 import { useProfile } from '../context/ProfileContext';
@@ -7,9 +7,13 @@ import type { ScreenDefinition } from './screenDefinition';
 
 type Props = { screen: ScreenDefinition; params: object | undefined };
 
-export function ScreenHost({ screen, params }: Props): ReactNode {
+/** Memoized, because a navigator renders every mounted screen again on each change of its state. */
+export const ScreenHost = memo(function ScreenHost({ screen, params }: Props): ReactNode {
   const { role } = useProfile();
   const Screen = screen.component as ComponentType<Pick<ScreenDefinition, 'tabs'>>;
+  // Mounts the screen in a second, interruptible render, so the tap that opened it is answered at once.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
   if (!hasAccess(role, screen.access ?? 'member')) return <UnavailableState />;
   return (
     <ErrorBoundary>
@@ -18,4 +22,4 @@ export function ScreenHost({ screen, params }: Props): ReactNode {
       </Suspense>
     </ErrorBoundary>
   );
-}
+});

@@ -92,7 +92,7 @@ export async function listQueuedAdvances(
   let query = selectAdvances(context).where(getQueueCondition(context.actor, queue));
   if (outstanding) {
     if (context.actor.role !== 'hr') throw new ApiError('forbidden');
-    query = query.where(outstandingCents, '>', 0);
+    query = query.where(sql<boolean>`approvals.status = 'paid'`).where(outstandingCents, '>', 0);
   }
   return mapPage(await fetchPage(query, pageQuery, getQueueOrder(queue)), (row) =>
     toAdvanceSummary(context, row),

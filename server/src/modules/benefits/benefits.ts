@@ -1,7 +1,7 @@
 import type { Benefit, BenefitChanges, BenefitFilter } from '@parvis/core/api/benefits';
 import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { validateBenefitBalance } from '@parvis/core/rules/benefits';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
 import { containsWords } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
@@ -49,7 +49,11 @@ export async function listBenefits(
   { q = '', kind, userId, grantId, ...pageQuery }: PageQuery & BenefitFilter,
 ): Promise<Page<Benefit>> {
   let query = selectBenefits(context);
-  if (q) query = query.where(containsWords('users.searchText', q));
+  // A name matches few people, so finding them first is cheaper than scanning the benefits in order.
+  if (q)
+    query = query.where(
+      sql<boolean>`benefits.user_id = any(array(select id from users where ${containsWords('searchText', q)}))`,
+    );
   if (kind) query = query.where('kind', '=', kind);
   if (userId) query = query.where('userId', '=', userId);
   if (grantId) query = query.where('grantId', '=', grantId);
