@@ -45,7 +45,7 @@ export async function startLocalServer(
 }
 
 /** Opens a session directly, without a sign-in code. */
-export async function createUserClient(
+async function createUserClient(
   server: LocalServer,
   user: Omit<UserClient, keyof HttpClient>,
 ): Promise<UserClient> {

@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { UserClient } from '../../dev/server/httpClient';
 
-export const phoneViewport = { width: 360, height: 740 };
+const phoneViewport = { width: 360, height: 740 };
 export const desktopViewport = { width: 1280, height: 800 };
 
 /** Opens a page in a browser context of its own, already signed in when `user` is given. */

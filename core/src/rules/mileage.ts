@@ -15,7 +15,7 @@ export function validateDistance(distanceKm: string): Violation | null {
 }
 
 /** `rate` is in units of `currency` per kilometre. Rounds once, half up. */
-export function calculateMileageCents(distanceKm: string, rate: string, currency: string): number {
+function calculateMileageCents(distanceKm: string, rate: string, currency: string): number {
   return new Big(distanceKm)
     .times(rate)
     .times(10 ** getDecimalCount(currency))

@@ -34,7 +34,7 @@ export const payoutRunActions = ['download', 'confirm', 'cancel'] as const;
 export type PayoutRunAction = (typeof payoutRunActions)[number];
 
 export const maxExcludedItems = 5000;
-export const maxExecutionDays = 90;
+const maxExecutionDays = 90;
 // The SEPA limit for one transfer, applied to the whole file.
 const maxTransferCents = 999_999_999_99;
 

@@ -1,6 +1,6 @@
 import type { Violation } from '../messages/errors';
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return [...text].length;
 }
 

@@ -90,7 +90,7 @@ async function seedRates({ people }: Demo): Promise<void> {
   await people.hr.call('PUT /rates', { body: { rates } });
 }
 
-export async function fileLine(owner: UserClient, purchase: Purchase, daysAgo: number): Promise<string> {
+async function fileLine(owner: UserClient, purchase: Purchase, daysAgo: number): Promise<string> {
   const line = { currency: 'EUR', date: getDateInDays(-daysAgo), ...purchase };
   const receiptId = await owner.uploadFile(
     await (line.category === 'lodging' ? drawInvoicePdf(line) : drawReceiptPhoto(line)),

@@ -11,7 +11,7 @@ import { type ColorName, space } from '../theme';
 const barHeight = 10;
 
 /** `valueLabel` defaults to `value`, formatted as a number. */
-export type Bar = { label: string; value: number; valueLabel?: string; onPress?: () => void };
+type Bar = { label: string; value: number; valueLabel?: string; onPress?: () => void };
 
 type BarRowProps = { bar: Bar; fraction: number; color: ColorName };
 

@@ -16,7 +16,7 @@ const sliceGap = 2;
 const defaultColors: ColorName[] = ['primary', 'violet', 'warning', 'success', 'danger'];
 
 /** `valueLabel` defaults to `value`, formatted as a number. `onPress` makes the legend row a button. */
-export type Slice = {
+type Slice = {
   label: string;
   value: number;
   valueLabel?: string;

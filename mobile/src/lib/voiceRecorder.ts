@@ -15,7 +15,7 @@ const minDurationMs = 700;
 const maxDurationMs = chatLimits.voiceNoteSeconds * 1000 - 400;
 const permissionKey = ['isMicrophoneDenied'];
 
-export type VoiceRecording = { file: LocalFile; durationSec: number };
+type VoiceRecording = { file: LocalFile; durationSec: number };
 
 export type VoiceRecorder = {
   /** False while the permission is being read, and once it is denied. */

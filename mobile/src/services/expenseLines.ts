@@ -80,7 +80,7 @@ const emptyLine = {
   editable: true,
 } as const;
 
-export function applyLineEntry(
+function applyLineEntry(
   entry: OutboxEntry<LinePayload>,
   savedLine: ExpenseLine | undefined,
   companyCurrency: string,

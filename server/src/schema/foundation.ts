@@ -10,7 +10,13 @@ export type NewNotification = NotificationTarget & { kind: NotificationKind; par
 
 export type FoundationTables = {
   companyDomains: { id: string; domain: string };
-  companies: CompanyLimits & { name: string; currency: string; timeZone: string };
+  companies: CompanyLimits & {
+    name: string;
+    currency: string;
+    timeZone: string;
+    mileageRate: string | null;
+    iban: string | null;
+  };
   auditEntries: {
     id: Generated<string>;
     sequence: Generated<number>;

@@ -51,5 +51,4 @@ export type PayoutTables = {
     contentType: string;
     bytes: Buffer;
   };
-  companies: { iban: string | null };
 };

@@ -26,5 +26,4 @@ export type PeopleTables = {
     invitedAt: Instant | null;
     invitationDueAt: Instant | null;
   };
-  companies: { mileageRate: string | null };
 };

@@ -7,7 +7,7 @@ import { radius } from '../../theme';
 import { ApiImage } from '../ApiImage';
 import { Column } from '../Flex';
 
-export type ReceiptSource = { localUri: string } | { url: string; pageCount: number };
+type ReceiptSource = { localUri: string } | { url: string; pageCount: number };
 
 const initialAspectRatio = 210 / 297;
 

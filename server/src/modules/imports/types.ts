@@ -23,7 +23,7 @@ export type PlannedRow = Omit<ImportRow, 'changes'> & {
   listChanges?: () => ImportRow['changes'];
 };
 
-export type Questions = Partial<Record<ImportQuestion, Violation>>;
+type Questions = Partial<Record<ImportQuestion, Violation>>;
 
 /** What a stage reports besides its output. A row that has an error is refused, whatever its `outcome`. */
 export type Findings = { rows: PlannedRow[]; errors: RowError[]; questions: Questions };

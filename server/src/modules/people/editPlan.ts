@@ -18,7 +18,7 @@ export type UserState = UserFields & { id: string };
 /** An `id` that no user has creates one, so `changes` must then hold `name` and `email`. */
 export type UserEdit = { id: string; changes: Partial<UserFields> };
 export type UserWrite = { before: UserState | undefined; after: UserState };
-export type EditViolation = { userId: string; field: keyof UserFields; violation: Violation };
+type EditViolation = { userId: string; field: keyof UserFields; violation: Violation };
 export type EditPlan = { writes: UserWrite[]; violations: EditViolation[]; userById: UserById };
 
 type UserById = Map<string, UserState>;
