@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { importKinds } from '@parvis/core/rules/imports';
+import { bytesPerMegabyte } from '@parvis/core/rules/limits';
 import { readSpreadsheet } from '@parvis/server/platform/spreadsheets/reader';
 import { writeSpreadsheet } from '@parvis/server/platform/spreadsheets/writer';
 import { describe, expect, test } from 'vitest';
@@ -107,6 +109,26 @@ describe('files', () => {
     ['CSV or XLSX', Buffer.from('%PDF-1.7\n1 0 obj')],
   ])('a file is refused with a message that names "%s"', async (expectedMessage, file) => {
     await expect(importFile(sharedTeam, 'people', file)).rejects.toThrow(expectedMessage);
+  });
+
+  test('a file over 10 MB is refused when a chunk ends exactly at the limit', async () => {
+    async function* generateChunks() {
+      yield Buffer.from('--x\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\n');
+      yield Buffer.alloc(10 * bytesPerMegabyte, 'a');
+      // Lets the server consume the preceding chunk.
+      await setTimeout(500);
+      yield Buffer.from('a\r\n--x--\r\n');
+    }
+    const response = await fetch(`${server.url}/imports/people`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${sharedTeam.hr.token}`,
+        'content-type': 'multipart/form-data; boundary=x',
+      },
+      body: generateChunks(),
+      duplex: 'half',
+    });
+    expect(await response.json()).toMatchObject({ code: 'file_too_large' });
   });
 
   test('a workbook that unpacks to more than 100 MB is refused', async () => {

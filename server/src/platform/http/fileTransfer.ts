@@ -17,15 +17,19 @@ const maxBufferedBytes = 300 * bytesPerMegabyte;
 let bufferedBytes = 0;
 
 async function readUpload(request: FastifyRequest, megabytes: number): Promise<Buffer> {
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
     const part = await request.file({
       limits: { fileSize: megabytes * bytesPerMegabyte, files: 1, fields: 10 },
     });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('file_too_large', { megabytes });
+    if (part?.fieldname === 'file') {
+      const bytes = await part.toBuffer();
+      // `toBuffer` returns the truncated bytes when a chunk ends exactly at `fileSize`.
+      if (part.file.truncated) throw new RequestFileTooLargeError();
+      return bytes;
     }
+  } catch (error) {
+    if (error instanceof RequestFileTooLargeError) throw new ApiError('file_too_large', { megabytes });
   }
   throw new ApiError('file_required');
 }
