@@ -14,10 +14,7 @@ async function downloadFile(page: Page, fileTitle: string, buttonName: string) {
   return download.suggestedFilename();
 }
 
-test('closing twenty reports from Home, with all three files, takes at most 8 taps', async ({
-  server,
-  openApp,
-}) => {
+test('closing twenty reports from Home, with all three files, takes 7 taps', async ({ server, openApp }) => {
   const team = await createPayoutTeam(server);
   const reports = await Promise.all(
     Array.from({ length: 20 }, (_value, index) =>
@@ -39,7 +36,7 @@ test('closing twenty reports from Home, with all three files, takes at most 8 ta
   await expect(getText(page, 'Confirmed')).toBeVisible();
 
   for (const report of reports) expect((await getReport(team.hr, report)).status).toBe('reimbursed');
-  expect(await page.evaluate(() => window.tapCount)).toBe(8);
+  expect(await page.evaluate(() => window.tapCount)).toBe(7);
 });
 
 test('HR leaves a report out and closes the pay month', async ({ server, openApp }) => {
