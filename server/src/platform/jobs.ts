@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import { z } from 'zod';
@@ -45,7 +46,7 @@ function createTaskList(services: Services, jobs: Job[]): TaskList {
 }
 
 export function createJobQueue(pool: pg.Pool): JobQueue {
-  const runTimeByJobKey = new Map<string, number>();
+  const delayedJobKeys = new Set<string>();
   let runner: Runner | undefined;
 
   return {
@@ -65,15 +66,12 @@ export function createJobQueue(pool: pg.Pool): JobQueue {
     },
     async enqueue({ name, delayMs = 0 }, companyId) {
       const jobKey = `${name}:${companyId}`;
-      if ((runTimeByJobKey.get(jobKey) ?? 0) > Date.now()) return;
-      const runTime = Date.now() + delayMs;
-      runTimeByJobKey.set(jobKey, runTime);
-      const runAt = delayMs > 0 ? new Date(runTime) : undefined;
-      await runner?.addJob(
-        name,
-        { companyId },
-        { jobKey, jobKeyMode: 'preserve_run_at', runAt, maxAttempts: 1 },
-      );
+      if (delayedJobKeys.has(jobKey)) return;
+      // Not `runAt`: the job is added after the last request that it stands for, so it sees that request's rows.
+      delayedJobKeys.add(jobKey);
+      await setTimeout(delayMs, undefined, { ref: false });
+      delayedJobKeys.delete(jobKey);
+      await runner?.addJob(name, { companyId }, { jobKey, jobKeyMode: 'preserve_run_at', maxAttempts: 1 });
     },
     async stop() {
       const activeRunner = runner;
