@@ -15,6 +15,7 @@ import { createHttpServer } from './platform/http/httpServer';
 import { registerWebApp } from './platform/http/webApp';
 import { createJobQueue } from './platform/jobs';
 import { joinCluster } from './platform/realtime/cluster';
+import { createEventRelay } from './platform/realtime/eventRelay';
 import { startSessionChecks } from './platform/realtime/sessionCheck';
 import { createSocketServer, requireSocketAuthentication } from './platform/realtime/socketServer';
 import type { Settings } from './platform/settings';
@@ -31,6 +32,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   await migrateDatabase(database);
 
   const app = await createHttpServer(settings);
+  const sockets = createSocketServer(settings);
   const services: Services = {
     settings,
     database,
@@ -38,13 +40,14 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     providers,
     logger: app.log,
     mailer: createSmtpMailer(settings),
-    sockets: createSocketServer(settings),
+    sockets,
+    eventRelay: createEventRelay(sockets),
     jobQueue: createJobQueue(pool),
   };
   const leaveCluster = await joinCluster(services);
   if (settings.metricsAddress) {
     const { serveMetrics } = await import('./platform/http/metrics');
-    await serveMetrics(settings.metricsAddress, { app, pool, sockets: services.sockets });
+    await serveMetrics(settings.metricsAddress, { app, pool, sockets });
   }
   registerHealthChecks(app, pool);
   registerContractRoutes(app, services, routes);
@@ -52,7 +55,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   requireSocketAuthentication(services);
   registerChatHandlers(services);
   connectCardIssuer(services, syncLinkedLine);
-  services.sockets.attach(app.server);
+  sockets.attach(app.server);
   await services.jobQueue.start(services, jobs);
   const stopSessionChecks = startSessionChecks(services);
 
@@ -64,11 +67,12 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   async function stopServer(): Promise<void> {
     // Closing the transports, unlike disconnecting the sockets, makes the clients reconnect.
-    services.sockets.engine.close();
+    sockets.engine.close();
     stopSessionChecks();
     await app.close();
     await services.jobQueue.stop();
     await stopChildWorkers();
+    services.eventRelay.flush();
     await leaveCluster();
     services.mailer.close();
     await database.destroy();

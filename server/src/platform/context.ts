@@ -9,6 +9,7 @@ import type { Providers } from '../ports/providers';
 import type { Tables } from '../schema/tables';
 import type { Database } from './database/queryBuilder';
 import type { JobQueue } from './jobs';
+import type { EventRelay } from './realtime/eventRelay';
 import type { SocketServer } from './realtime/socketServer';
 import type { Settings } from './settings';
 
@@ -23,6 +24,7 @@ export type Services = {
   mailer: Mailer;
   providers: Providers;
   sockets: SocketServer;
+  eventRelay: EventRelay;
   jobQueue: JobQueue;
 };
 

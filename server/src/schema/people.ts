@@ -4,6 +4,7 @@ import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export type PeopleTables = {
+  userSearchWords: { word: string; userId: string };
   users: {
     companyId: Generated<string>;
     id: Generated<string>;

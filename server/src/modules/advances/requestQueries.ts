@@ -16,7 +16,7 @@ import {
   type ApprovalQuery,
   type ApprovalRow,
   assertApprovalVisible,
-  listApprovalSteps,
+  historyColumn,
   selectApprovals,
   toApproval,
 } from '../approvals/records';
@@ -28,8 +28,12 @@ const outstandingCents = sql<number>`(
   where request_id = approvals.id and recovered_at is null)`;
 
 function selectAdvances(context: Context): ApprovalQuery<'advanceRequests', AdvanceRow> {
+  // With a plain join the planner expects one row, and sorts the whole queue instead of stopping at a page.
+  const request = sql<
+    Tables['advanceRequests']
+  >`(select * from advance_requests where id = approvals.id limit 1)`;
   return selectApprovals(context, 'advance_request')
-    .innerJoin('advanceRequests', 'advanceRequests.id', 'approvals.id')
+    .crossJoinLateral(request.as('advanceRequests'))
     .select(['type', 'amountCents', 'reason', 'months', outstandingCents.as('outstandingCents')]);
 }
 
@@ -41,13 +45,13 @@ function hasVisibleSchedule(actor: Actor, row: AdvanceRow): boolean {
 function toAdvanceSummary({ actor, company }: UserContext, row: AdvanceRow): AdvanceRequestSummary {
   const { type, amountCents, reason, months } = row;
   return {
-    ...toApproval(actor, row),
     type,
     amountCents,
     currency: company.currency,
     reason,
     months,
     outstandingCents: hasVisibleSchedule(actor, row) ? row.outstandingCents : null,
+    ...toApproval(actor, row),
   };
 }
 
@@ -65,12 +69,15 @@ async function listInstalments({ db, actor }: UserContext, request: AdvanceRow):
 }
 
 export async function getAdvance(context: UserContext, id: string): Promise<AdvanceRequest> {
-  const row = await selectAdvances(context).where('approvals.id', '=', id).executeTakeFirst();
+  const row = await selectAdvances(context)
+    .select(historyColumn)
+    .where('approvals.id', '=', id)
+    .executeTakeFirst();
   assertApprovalVisible(context.actor, row);
   return {
     ...toAdvanceSummary(context, row),
     instalments: hasVisibleSchedule(context.actor, row) ? await listInstalments(context, row) : [],
-    history: await listApprovalSteps(context, id),
+    history: row.history,
   };
 }
 

@@ -85,12 +85,8 @@ export function toApproval(actor: Actor, row: ApprovalRow): Approval {
   };
 }
 
-export function listApprovalSteps({ db }: Context, approvalId: string): Promise<ApprovalStep[]> {
-  return db
-    .selectFrom('approvalSteps')
-    .innerJoin('users', 'users.id', 'approvalSteps.actorId')
-    .select(['kind', 'reason', 'approvalSteps.createdAt', 'users.name as actorName'])
-    .where('approvalId', '=', approvalId)
-    .orderBy('sequence')
-    .execute();
-}
+/** In a query on `approvals`: the request's steps, oldest first. */
+export const historyColumn = sql<ApprovalStep[]>`(
+  select coalesce(json_agg(step), '[]') from (
+    select kind, reason, created_at, (select name from users where id = actor_id) as actor_name
+    from approval_steps where approval_id = approvals.id order by sequence) as step)`.as('history');

@@ -134,17 +134,17 @@ export async function applyTransition(
 ): Promise<void> {
   const { db, actor, now } = context;
   const ids = rows.map(({ id }) => id);
-  await db
+  const update = db
     .updateTable('approvals')
     .set((eb) => ({ ...changes, version: eb('version', '+', 1), updatedAt: now }))
     .where(isAnyOf('id', ids))
-    .execute();
-  for (const kind of stepKinds) {
-    await sql`
-      insert into approval_steps (approval_id, kind, actor_id, reason, created_at)
-      select id, ${kind}, ${actor.id}, ${changes.rejectReason ?? null}, ${now} from unnest(${ids}::uuid[]) as id
-    `.execute(db);
-  }
+    .returning('id');
+  await sql`
+    with updated as (${update})
+    insert into approval_steps (approval_id, kind, actor_id, reason, created_at)
+    select id, kind, ${actor.id}, ${changes.rejectReason ?? null}, ${now}
+    from updated, unnest(array[${sql.join(stepKinds)}]) with ordinality as step (kind, position)
+    order by position`.execute(db);
 
   for (const row of rows.filter(({ status }) => isInReview(status)))
     await dismissNotifications(context, row.id, [subject.reviewNotification]);

@@ -3,13 +3,13 @@ import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { validateBenefitBalance } from '@parvis/core/rules/benefits';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
-import { containsWords } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { assertValid, createNotFoundError } from '../../platform/errors';
 import { publishChange } from '../../platform/realtime/rooms';
 import type { Tables } from '../../schema/tables';
 import { listFieldChanges, recordAuditEntries } from '../audit/entries';
 import { listHrUserIds, toPerson } from '../people/directory';
+import { getUserSearchCondition } from '../people/search';
 
 type BenefitRow = Selectable<Tables['benefits']> & { ownerName: string; ownerPhotoId: string | null };
 
@@ -52,7 +52,7 @@ export async function listBenefits(
   // A name matches few people, so finding them first is cheaper than scanning the benefits in order.
   if (q)
     query = query.where(
-      sql<boolean>`benefits.user_id = any(array(select id from users where ${containsWords('searchText', q)}))`,
+      sql<boolean>`benefits.user_id = any(array(select id from users where ${await getUserSearchCondition(context, q)}))`,
     );
   if (kind) query = query.where('kind', '=', kind);
   if (userId) query = query.where('userId', '=', userId);

@@ -3,11 +3,12 @@ import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { billedStatuses, type CardStatus, listCardActions, validateLast4 } from '@parvis/core/rules/cards';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { type Actor, type Context, getCompanyToday, type UserContext } from '../../platform/context';
-import { containsWords, isOneOfLiterals } from '../../platform/database/expressions';
+import { isOneOfLiterals } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/errors';
 import type { Tables } from '../../schema/tables';
 import { toPerson } from '../people/directory';
+import { getUserSearchCondition } from '../people/search';
 
 export type CardRow = Selectable<Tables['cards']> & {
   holderName: string;
@@ -88,10 +89,9 @@ export async function listCards(
   context: UserContext,
   { q = '', ...pageQuery }: PageQuery & { q?: string },
 ): Promise<Page<Card>> {
-  const isLast4 = validateLast4(q) === null;
-  const query = selectCards(context)
-    .$if(isLast4, (builder) => builder.where('cards.last4', '=', q))
-    .$if(!isLast4 && q !== '', (builder) => builder.where(containsWords('users.searchText', q)));
+  let query = selectCards(context);
+  if (validateLast4(q) === null) query = query.where('cards.last4', '=', q);
+  else if (q) query = query.where(await getUserSearchCondition(context, q));
   const page = await fetchPage(query, pageQuery, {
     columns: ['users.searchText', 'users.id'],
     direction: 'asc',

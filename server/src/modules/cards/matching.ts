@@ -29,15 +29,14 @@ function isNearDate(column: string, otherColumn: string): RawBuilder<boolean> {
 export type MatchingCharge = CardMatch & { isLinked: boolean };
 
 /** In a query on `expense_lines`: the owner's charge that best matches an unlinked line, a free one first. */
-export const matchingCharge = sql<MatchingCharge | null>`(
+export const matchingCharge = sql<MatchingCharge | null>`case when card_transaction_id is null and mileage_rate is null then (
   select to_json(charge) from (
     select id, date, merchant, amount_cents, currency, (
       select count(*) > 0 from expense_lines as linked where linked.card_transaction_id = card_transactions.id) as is_linked
     from card_transactions
-    where expense_lines.card_transaction_id is null
-      and card_id = (select id from cards where user_id = expense_lines.user_id)
+    where card_id = (select id from cards where user_id = expense_lines.user_id)
       and ${isNearDate('cardTransactions.date', 'expenseLines.date')} and ${isChargeForLine}
-    order by is_linked, ${closestFirst}, id limit 1) as charge)`;
+    order by is_linked, ${closestFirst}, id limit 1) as charge) end`;
 
 /** In a query on `card_transactions` and `cards`: the holder's unlinked line that best matches a charge. */
 export const matchingLine = sql<CardMatch | null>`(

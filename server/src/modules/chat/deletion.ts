@@ -2,9 +2,10 @@ import { listMessageActions, type MessageDeleter } from '@parvis/core/rules/chat
 import type { UserContext } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { recordAuditEntries } from '../audit/entries';
-import { getReadableGroup, listMemberIds, listMemberRooms } from './groupAccess';
+import { getReadableGroup, listMemberIds } from './groupAccess';
 import { type MessageRow, toMessage } from './messageQueries';
 import { lockMessage, resolveReports } from './reports';
+import { publishEvent } from '../../platform/realtime/rooms';
 
 export function auditModeration(
   context: UserContext,
@@ -22,7 +23,7 @@ export async function eraseMessage(
   message: MessageRow,
   deletedBy: MessageDeleter,
 ): Promise<void> {
-  const { db, services } = context;
+  const { db } = context;
   const { revision } = await db
     .updateTable('groups')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))
@@ -34,12 +35,10 @@ export async function eraseMessage(
   await resolveReports(context, message.id, 'removed');
   if (deletedBy === 'hr') await auditModeration(context, 'content_removed', message);
 
-  const rooms = listMemberRooms(context, await listMemberIds(context, message.groupId));
-  // Socket.IO treats an empty list of rooms as every socket.
-  if (rooms.length === 0) return;
-  context.afterCommit(() =>
-    services.sockets.to(rooms).emit('message:deleted', toMessage({ ...message, ...changes })),
-  );
+  publishEvent(context, await listMemberIds(context, message.groupId), [
+    'message:deleted',
+    toMessage({ ...message, ...changes }),
+  ]);
 }
 
 export async function deleteMessage(context: UserContext, id: string): Promise<void> {

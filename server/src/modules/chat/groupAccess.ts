@@ -3,7 +3,6 @@ import { type Nullable, type Selectable, type SelectQueryBuilder, sql } from 'ky
 import type { Context, UserContext } from '../../platform/context';
 import { acquireLock } from '../../platform/database/locks';
 import { assertValid, createNotFoundError } from '../../platform/errors';
-import { getRoomName } from '../../platform/realtime/rooms';
 import type { Tables } from '../../schema/tables';
 
 /** A group as the actor sees it. */
@@ -87,6 +86,10 @@ export async function beginGroupAction(
   return group;
 }
 
+/**
+ * A group has no room of its own: each event is addressed to the members read under the group's lock.
+ * A removal therefore applies on every node without any event having to arrive.
+ */
 export async function listMemberIds({ db }: Context, groupId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('groupMembers')
@@ -95,12 +98,4 @@ export async function listMemberIds({ db }: Context, groupId: string): Promise<s
     .orderBy('joinOrder')
     .execute();
   return rows.map(({ userId }) => userId);
-}
-
-/**
- * A group has no room of its own: each event is addressed to the members read under the group's lock.
- * A removal therefore applies on every node without any event having to arrive.
- */
-export function listMemberRooms(context: Context, memberIds: string[]): string[] {
-  return memberIds.map((userId) => getRoomName(context, 'user', userId));
 }

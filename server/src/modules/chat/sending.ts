@@ -5,9 +5,10 @@ import type { UserContext } from '../../platform/context';
 import { isRepeatedCreate } from '../../platform/database/locks';
 import { ApiError, assertValid, createNotFoundError } from '../../platform/errors';
 import { getOwnFile } from '../files/uploads';
-import { getVisibleGroup, listMemberRooms, lockGroup } from './groupAccess';
+import { getVisibleGroup, lockGroup } from './groupAccess';
 import { getMessageRow, type MessageRow, senderColumn, toMessage } from './messageQueries';
 import { notifyPeer } from './unread';
+import { publishEvent } from '../../platform/realtime/rooms';
 
 type InsertedRow = MessageRow & {
   memberIds: string[];
@@ -74,7 +75,7 @@ async function getRepeatedMessage(context: UserContext, { clientId, groupId }: N
 
 /** Stores and delivers a message. Repeating a `clientId` returns the stored message and delivers nothing. */
 export async function sendMessage(context: UserContext, newMessage: NewMessage): Promise<Message> {
-  const { actor, services } = context;
+  const { actor } = context;
   assertValid(validateMessageBody(newMessage.body, newMessage.kind), { field: 'body' });
   const media = await getAttachedMedia(context, newMessage);
 
@@ -87,9 +88,7 @@ export async function sendMessage(context: UserContext, newMessage: NewMessage):
   assertValid(validateGroupAction('send', { kind: groupKind, closed, isPeerActive, isMember: true }, actor));
 
   const message = toMessage(row);
-  context.afterCommit(() =>
-    services.sockets.to(listMemberRooms(context, row.memberIds)).emit('message:new', message),
-  );
+  publishEvent(context, row.memberIds, ['message:new', message]);
   if (row.peerId) await notifyPeer(context, row.peerId, message, row.previousActivityAt);
   return message;
 }

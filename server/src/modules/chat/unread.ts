@@ -1,7 +1,7 @@
 import type { Message } from '@parvis/core/api/chat';
 import { millisecondsPerHour } from '@parvis/core/rules/dates';
 import type { UserContext } from '../../platform/context';
-import { getRoomName } from '../../platform/realtime/rooms';
+import { publishEvent } from '../../platform/realtime/rooms';
 import { notifyUsers } from '../notifications/delivery';
 import { isUnreadRow, markNotificationRead } from '../notifications/inbox';
 import { getReadableGroup } from './groupAccess';
@@ -42,7 +42,7 @@ export async function markGroupRead(
   groupId: string,
   requestedSequence: number,
 ): Promise<void> {
-  const { db, actor, services } = context;
+  const { db, actor } = context;
   const group = await getReadableGroup(context, groupId);
   const sequence = Math.min(requestedSequence, group.lastSequence);
   await db
@@ -53,7 +53,5 @@ export async function markGroupRead(
     .execute();
   for (const { id } of await listUnreadNotifications(context, groupId, actor.id))
     await markNotificationRead(context, id);
-  context.afterCommit(() =>
-    services.sockets.to(getRoomName(context, 'user', actor.id)).emit('group:read', { groupId, sequence }),
-  );
+  publishEvent(context, [actor.id], ['group:read', { groupId, sequence }]);
 }

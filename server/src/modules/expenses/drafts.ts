@@ -26,22 +26,18 @@ export function assertReportSize(lineCount: number): void {
 
 /** Recomputes a report from its lines and returns their count. */
 export async function updateReportTotals(context: Context, reportId: string): Promise<number> {
-  const totals = await context.db
-    .selectFrom('expenseLines')
-    .select((eb) => [
-      eb.fn.countAll<number>().as('lineCount'),
-      eb.fn.min('date').as('firstDate'),
-      eb.fn.max('date').as('lastDate'),
-      sql<number>`coalesce(sum(converted_cents), 0)::bigint`.as('totalCents'),
-      sql<number>`coalesce(sum(converted_cents) filter (where paid_with = 'own'), 0)::bigint`.as(
-        'reimbursableCents',
-      ),
-    ])
-    .where('reportId', '=', reportId)
-    .executeTakeFirstOrThrow();
-  if (totals.lineCount > 0)
-    await context.db.updateTable('expenseReports').set(totals).where('id', '=', reportId).execute();
-  return totals.lineCount;
+  const { rows } = await sql<{ lineCount: number }>`
+    update expense_reports
+    set line_count = totals.line_count, first_date = totals.first_date, last_date = totals.last_date,
+      total_cents = totals.total_cents, reimbursable_cents = totals.reimbursable_cents
+    from (
+      select count(*) as line_count, min(date) as first_date, max(date) as last_date,
+        coalesce(sum(converted_cents), 0) as total_cents,
+        coalesce(sum(converted_cents) filter (where paid_with = 'own'), 0) as reimbursable_cents
+      from expense_lines where report_id = ${reportId}) as totals
+    where id = ${reportId} and totals.line_count > 0
+    returning totals.line_count`.execute(context.db);
+  return rows[0]?.lineCount ?? 0;
 }
 
 /** Recomputes a draft report from its lines, and deletes it when none is left. */

@@ -4,7 +4,6 @@ import { type ApprovalStatus, isEditableStatus } from '@parvis/core/rules/approv
 import { isCharge } from '@parvis/core/rules/cards';
 import type { LineFlag } from '@parvis/core/rules/expenses';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor, Context, UserContext } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
@@ -29,29 +28,28 @@ export type LineRow = Selectable<Tables['expenseLines']> & {
   duplicateFlag: LineFlag | null;
 };
 
+type FlagSource = Pick<
+  LineRow,
+  'paidWith' | 'convertedCents' | 'rateFlag' | 'charge' | 'matchingCharge' | 'duplicateFlag'
+>;
+
+const flagColumns = [
+  sql<LinkedCharge | null>`case when card_transaction_id is not null then (
+    select to_json(charge) from (
+      select kind, status, amount_cents, currency, billed_cents
+      from card_transactions where id = card_transaction_id) as charge) end`.as('charge'),
+  matchingCharge.as('matchingCharge'),
+  duplicateFlag.as('duplicateFlag'),
+] as const;
+
 function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines', LineRow> {
   return db
     .selectFrom('expenseLines')
     .selectAll()
-    .select((eb) => [
-      eb
-        .selectFrom('files')
-        .select('pageCount')
-        .whereRef('files.id', '=', 'expenseLines.receiptId')
-        .as('receiptPageCount'),
-      eb
-        .selectFrom('approvals')
-        .select('status')
-        .whereRef('approvals.id', '=', 'expenseLines.reportId')
-        .as('reportStatus'),
-      jsonObjectFrom(
-        eb
-          .selectFrom('cardTransactions as charge')
-          .select(['kind', 'status', 'charge.amountCents', 'charge.currency', 'billedCents'])
-          .whereRef('charge.id', '=', 'expenseLines.cardTransactionId'),
-      ).as('charge'),
-      eb.case().when('mileageRate', 'is', null).then(matchingCharge).end().as('matchingCharge'),
-      duplicateFlag.as('duplicateFlag'),
+    .select([
+      sql<number | null>`(select page_count from files where id = receipt_id)`.as('receiptPageCount'),
+      sql<ApprovalStatus | null>`(select status from approvals where id = report_id)`.as('reportStatus'),
+      ...flagColumns,
     ]);
 }
 
@@ -63,13 +61,13 @@ export function isDraftLine({ reportStatus }: LineRow): boolean {
   return isEditableStatus(reportStatus ?? 'draft');
 }
 
-function getCardFlag(row: LineRow): LineFlag | null {
+function getCardFlag(row: FlagSource): LineFlag | null {
   if (!row.charge) return row.paidWith === 'own' && row.matchingCharge ? 'matches_card_charge' : null;
   if (!isCharge(row.charge)) return 'charge_reversed';
   return row.charge.billedCents === row.convertedCents ? null : 'charge_differs';
 }
 
-export function listLineFlags(row: LineRow): LineFlag[] {
+export function listLineFlags(row: FlagSource): LineFlag[] {
   return [row.duplicateFlag, row.rateFlag, getCardFlag(row)].filter((flag) => flag !== null);
 }
 
@@ -77,8 +75,9 @@ export function toLine(actor: Actor, row: LineRow): ExpenseLine {
   const isOwner = row.userId === actor.id;
   const canLink = isOwner && (isDraftLine(row) || row.paidWith === 'card');
   return {
-    ...row,
+    // V8 is ten times slower on a literal that starts with a spread and then adds keys.
     receiptUrl: getReceiptUrl(row),
+    ...row,
     receiptPageCount: row.receiptPageCount ?? 0,
     billedCents: row.charge && (isCharge(row.charge) ? row.charge.billedCents : 0),
     matchingCharge: canLink && !row.matchingCharge?.isLinked ? row.matchingCharge : null,
@@ -116,21 +115,34 @@ export function findLinkedLineRow(context: Context, cardTransactionId: string): 
   return selectLines(context).where('cardTransactionId', '=', cardTransactionId).executeTakeFirst();
 }
 
-export async function getLineFlagsByReportId(
-  context: Context,
-  reportIds: string[],
-): Promise<Map<string, LineFlag[]>> {
-  // `offset 0` keeps PostgreSQL from evaluating each subquery twice, for the filter and for the output.
-  const lines = selectLines(context).where(isAnyOf('reportId', reportIds)).offset(sql.lit(0));
-  const rows = await context.db
-    .selectFrom(lines.as('line'))
-    .selectAll()
-    .where(sql<boolean>`num_nonnulls(duplicate_flag, rate_flag, charge, matching_charge) > 0`)
-    .execute();
+type LineDigest = { flags: LineFlag[]; receiptUrls: string[] };
+type DigestRow = {
+  reportId: string;
+  flaggedLines: FlagSource[] | null;
+  receiptLines: [string, string][] | null;
+};
+
+const maxDigestReceipts = 4;
+
+/** Returns what a queue shows of each report's lines, by report id. */
+export async function getLineDigests({ db }: Context, reportIds: string[]): Promise<Map<string, LineDigest>> {
+  // `offset 0` keeps PostgreSQL from evaluating each flag twice, for the filter and for the output.
+  const { rows } = await sql<DigestRow>`
+    select report_id,
+      json_agg(line) filter (where num_nonnulls(duplicate_flag, rate_flag, charge, matching_charge) > 0) as flagged_lines,
+      json_agg(array[id, receipt_id] order by date, sequence) filter (where receipt_id is not null) as receipt_lines
+    from (
+      select report_id, id, receipt_id, date, sequence, paid_with, converted_cents, rate_flag, ${sql.join(flagColumns)}
+      from expense_lines where ${isAnyOf('reportId', reportIds)} offset 0) as line
+    group by report_id`.execute(db);
+
   return new Map(
-    reportIds.map((id) => {
-      const flags = rows.filter(({ reportId }) => reportId === id).flatMap(listLineFlags);
-      return [id, [...new Set(flags)]];
+    rows.map(({ reportId, flaggedLines, receiptLines }) => {
+      const flags = [...new Set(flaggedLines?.flatMap(listLineFlags))];
+      const receiptUrls = (receiptLines ?? [])
+        .slice(0, maxDigestReceipts)
+        .flatMap(([id, receiptId]) => getReceiptUrl({ id, receiptId }) ?? []);
+      return [reportId, { flags, receiptUrls }];
     }),
   );
 }

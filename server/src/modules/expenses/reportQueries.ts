@@ -7,7 +7,6 @@ import { formatPlainDateRange } from '@parvis/core/rules/dates';
 import type { ReportStage } from '@parvis/core/rules/expenses';
 import type { Language } from '@parvis/core/rules/language';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor, Context, UserContext } from '../../platform/context';
 import { isOneOfLiterals } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
@@ -17,11 +16,11 @@ import {
   type ApprovalQuery,
   type ApprovalRow,
   assertApprovalVisible,
-  listApprovalSteps,
+  historyColumn,
   selectApprovals,
   toApproval,
 } from '../approvals/records';
-import { getLineFlagsByReportId, getReceiptUrl, listReportLineRows, toLine } from './lineQueries';
+import { getLineDigests, listReportLineRows, toLine } from './lineQueries';
 
 type ReportRow = ApprovalRow & Selectable<Tables['expenseReports']>;
 
@@ -51,23 +50,26 @@ function toReportSummary({ actor, company, language }: UserContext, row: ReportR
   const { totalCents, reimbursableCents, lineCount } = row;
   const title = getReportTitle(row, language);
   return {
-    ...toApproval(actor, row),
     title,
     currency: company.currency,
     totalCents,
     reimbursableCents,
     lineCount,
+    ...toApproval(actor, row),
   };
 }
 
 export async function getReport(context: UserContext, id: string): Promise<ExpenseReport> {
-  const row = await selectReports(context).where('approvals.id', '=', id).executeTakeFirst();
+  const row = await selectReports(context)
+    .select(historyColumn)
+    .where('approvals.id', '=', id)
+    .executeTakeFirst();
   assertApprovalVisible(context.actor, row);
   const lineRows = await listReportLineRows(context, id);
   return {
     ...toReportSummary(context, row),
     lines: lineRows.map((lineRow) => toLine(context.actor, lineRow)),
-    history: await listApprovalSteps(context, id),
+    history: row.history,
   };
 }
 
@@ -88,28 +90,15 @@ export async function listQueuedReports(
   context: UserContext,
   { queue, ...pageQuery }: PageQuery & { queue: QueueName },
 ): Promise<Page<QueuedExpenseReport>> {
-  const query = selectReports(context)
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('expenseLines')
-          .select(['expenseLines.id', 'receiptId'])
-          .whereRef('reportId', '=', 'approvals.id')
-          .where('receiptId', 'is not', null)
-          .orderBy('date')
-          .orderBy('sequence')
-          .limit(sql.lit(4)),
-      ).as('receiptLines'),
-    )
-    .where(getQueueCondition(context.actor, queue));
+  const query = selectReports(context).where(getQueueCondition(context.actor, queue));
   const page = await fetchPage(query, pageQuery, getQueueOrder(queue));
-  const lineFlagsByReportId = await getLineFlagsByReportId(
+  const digestByReportId = await getLineDigests(
     context,
     page.items.map(({ id }) => id),
   );
   return mapPage(page, (row) => ({
+    lineFlags: digestByReportId.get(row.id)?.flags ?? [],
+    receiptUrls: digestByReportId.get(row.id)?.receiptUrls ?? [],
     ...toReportSummary(context, row),
-    lineFlags: lineFlagsByReportId.get(row.id) ?? [],
-    receiptUrls: row.receiptLines.flatMap((line) => getReceiptUrl(line) ?? []),
   }));
 }

@@ -14,10 +14,8 @@ const isComparable = sql<boolean>`other.id <> expense_lines.id and (
 
 /** In a query on `expense_lines`: the stronger of the duplicate flags that apply. Each is an index lookup. */
 export const duplicateFlag = sql<LineFlag | null>`case
-  when expense_lines.receipt_id is not null and exists (
-    select from files as copy,
-      lateral (select from expense_lines as other where other.receipt_id = copy.id and ${isComparable} limit 1) as duplicate
-    where copy.content_hash = (select content_hash from files where id = expense_lines.receipt_id))
+  when expense_lines.receipt_hash is not null and exists (
+    select from expense_lines as other where other.receipt_hash = expense_lines.receipt_hash and ${isComparable})
   then 'duplicate_receipt'
   when exists (
     select from expense_lines as other

@@ -11,8 +11,6 @@ import type { Tables } from '../../schema/tables';
 import { toPerson } from '../people/directory';
 import { disableGenericPlans, getDateRange, isInRange, isVisibleReport, resolvePeriod } from './filters';
 
-const maxSmallDepartmentLines = 5000;
-
 /** Exactly one of `month`, `category` and `department` is not null. */
 type GroupRow = SpendingTotal & {
   month: string | null;
@@ -73,13 +71,18 @@ export async function getSpending(context: UserContext, period: Period): Promise
   };
 }
 
-async function isSmallDepartment({ db }: Context, department: string): Promise<boolean> {
-  const { lineCount } = await db
+/** True when a department has fewer lines than a scan in date order would read to fill a page with them. */
+async function isSmallDepartment({ db }: Context, department: string, pageSize: number): Promise<boolean> {
+  const { departmentCount, companyCount } = await db
     .selectFrom('spendingTotals')
-    .select(sql<number>`coalesce(sum(line_count), 0)`.as('lineCount'))
-    .where('department', '=', department)
+    .select([
+      sql<number>`coalesce(sum(line_count) filter (where department = ${department}), 0)`.as(
+        'departmentCount',
+      ),
+      sql<number>`coalesce(sum(line_count), 0)`.as('companyCount'),
+    ])
     .executeTakeFirstOrThrow();
-  return lineCount <= maxSmallDepartmentLines;
+  return departmentCount ** 2 <= pageSize * companyCount;
 }
 
 export async function listSpendingLines(
@@ -94,7 +97,7 @@ export async function listSpendingLines(
   if (query.department !== undefined) lines = lines.where('spendingLines.department', '=', query.department);
 
   // Makes the planner start from the department's reports. In date order it may scan most of the company's lines.
-  if (query.department !== undefined && (await isSmallDepartment(context, query.department))) {
+  if (query.department !== undefined && (await isSmallDepartment(context, query.department, query.limit))) {
     lines = lines.where(sql<boolean>`report_id = any(array(
       select id from approvals where spending_department = ${query.department}))`);
   }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/expressions';
 import { enqueueJob } from '../../platform/jobs';
-import { getRoomName, publishChange, publishNotifications } from '../../platform/realtime/rooms';
+import { publishChange, publishEvent } from '../../platform/realtime/rooms';
 import type { NewNotification } from '../../schema/foundation';
 import { isUnreadRow, type NotificationRow, readState, toNotification } from './inbox';
 import { notificationMailJob } from './mail';
@@ -28,11 +28,8 @@ export async function createNotifications(
       lateral (select email_enabled from users where id = item."userId" and active limit 1) as recipient
     returning *, (select language from users where id = user_id)`.execute(context.db);
 
-  const deliveries = rows.map((row) => ({
-    room: getRoomName(context, 'user', row.userId),
-    notification: toNotification(row, row.language),
-  }));
-  publishNotifications(context, deliveries);
+  for (const row of rows)
+    publishEvent(context, [row.userId], ['notification:new', toNotification(row, row.language)]);
   if (rows.some(({ mailDueAt }) => mailDueAt)) enqueueJob(context, notificationMailJob);
 }
 

@@ -2,11 +2,11 @@ import type { Person, StaffMember, User, UserDetail } from '@parvis/core/api/peo
 import type { Page, PageQuery } from '@parvis/core/api/schemas';
 import { type Nullable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context, UserContext } from '../../platform/context';
-import { containsWords } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { createNotFoundError } from '../../platform/errors';
 import type { Tables } from '../../schema/tables';
 import { getFileUrl } from '../files/downloads';
+import { getUserSearchCondition } from './search';
 
 export type UserRow = Selectable<Tables['users']> & { managerName: string | null };
 
@@ -63,13 +63,10 @@ export async function listUsers(
   context: Context,
   { q = '', ...pageQuery }: PageQuery & { q?: string },
 ): Promise<Page<User>> {
-  // `match` needs only the index, so the search reads no table row that it then discards.
-  const query = selectUsers(context)
-    .innerJoin('users as match', 'match.id', 'users.id')
-    .where('users.active', 'is', true)
-    .where(containsWords('match.searchText', q));
+  let query = selectUsers(context).where('users.active', 'is', true);
+  if (q) query = query.where(await getUserSearchCondition(context, q));
   return mapPage(
-    await fetchPage(query, pageQuery, { columns: ['match.searchText', 'match.id'], direction: 'asc' }),
+    await fetchPage(query, pageQuery, { columns: ['users.searchText', 'users.id'], direction: 'asc' }),
     toUser,
   );
 }

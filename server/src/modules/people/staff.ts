@@ -3,9 +3,9 @@ import type { Page } from '@parvis/core/api/schemas';
 import type { StaffFilter } from '@parvis/core/rules/people';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { containsWords } from '../../platform/database/expressions';
 import { fetchPage, mapPage } from '../../platform/database/pagination';
 import { selectUsers, toStaffMember } from './directory';
+import { getUserSearchCondition } from './search';
 
 const conditionByFilter: Record<StaffFilter, RawBuilder<boolean>> = {
   active: sql`users.active`,
@@ -19,14 +19,12 @@ export async function listStaff(
 ): Promise<Page<StaffMember>> {
   let query = selectUsers(context).where(conditionByFilter[filter]);
   if (managerId) query = query.where('users.managerId', '=', managerId);
-  if (q)
+  if (q) {
+    const matchesSearch = await getUserSearchCondition(context, q);
     query = query.where((eb) =>
-      eb.or([
-        containsWords('users.searchText', q),
-        eb('users.employeeNumber', '=', q),
-        eb('users.email', '=', q.toLowerCase()),
-      ]),
+      eb.or([matchesSearch, eb('users.employeeNumber', '=', q), eb('users.email', '=', q.toLowerCase())]),
     );
+  }
   const page = await fetchPage(query, pageQuery, {
     columns: ['users.searchText', 'users.id'],
     direction: 'asc',

@@ -80,9 +80,9 @@ function toRideSummary({ actor, now }: UserContext, row: RideRow): RideSummary {
   const approximate = row.driverId !== actor.id && row.requestStatus !== 'accepted';
   const actions = rideActions.filter((action) => !validateRideAction(action, row, actor.id, now));
   return {
+    approximate,
     ...row,
     ...(approximate && roundEnds(row)),
-    approximate,
     actions,
     driver: toPerson(row.driverId, row.driverName, row.driverPhotoId),
     status: getRideStatus(row, now),

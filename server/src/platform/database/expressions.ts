@@ -4,8 +4,10 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 const maxCount = 100;
 const maxSearchWords = 8;
 
-/** Unlike `in`, this accepts an empty list and has one statement text for every length. */
+/** Unlike `in`, this accepts an empty list and its statement text does not grow with the list. */
 export function isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<boolean> {
+  // PostgreSQL would plan `any` again on each call with a single value.
+  if (values.length === 1) return sql<boolean>`${sql.ref(column)} = ${values[0]}`;
   return sql<boolean>`${sql.ref(column)} = any(${values})`;
 }
 
@@ -14,12 +16,16 @@ export function isOneOfLiterals(column: string, literals: readonly string[]): Ra
   return sql<boolean>`${sql.ref(column)} in (${sql.join(literals.map((literal) => sql.lit(literal)))})`;
 }
 
+export function splitSearchWords(search: string): string[] {
+  return foldText(search).split(' ', maxSearchWords);
+}
+
 /** True when `foldedColumn`, written with `foldText`, contains every word of `search`. */
 export function containsWords(foldedColumn: string, search: string): RawBuilder<boolean> {
   // The planner expects LIKE to match almost nothing, and would sort every row instead of stopping at a page.
-  const conditions = foldText(search)
-    .split(' ', maxSearchWords)
-    .map((word) => sql`strpos(${sql.ref(foldedColumn)}, ${word}) > 0`);
+  const conditions = splitSearchWords(search).map(
+    (word) => sql`strpos(${sql.ref(foldedColumn)}, ${word}) > 0`,
+  );
   return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }
 

@@ -30,8 +30,12 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   );
 }
 
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations } });
+}
+
 /** Applies pending migrations in one transaction, under an advisory lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw new Error('database migration failed', { cause: error });
 }

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { StartupError } from '../errors';
+import { toCamelCaseKeys } from './naming';
 
 const applicationRole = 'parvis_app';
 const connectionTimeoutMs = 10_000;
@@ -8,6 +9,8 @@ const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
+for (const jsonType of [builtins.JSON, builtins.JSONB])
+  types.setTypeParser(jsonType, (text: string) => toCamelCaseKeys(JSON.parse(text)));
 types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
 
 async function bypassesRowSecurity(client: pg.ClientBase): Promise<boolean> {

@@ -1,22 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { limits } from '@parvis/core/rules/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { ApiError, createNotFoundError, RateLimitError } from '../errors';
 import type { Settings } from '../settings';
 import { sendError } from './errorHandler';
 import { probePaths } from './health';
 import { createLoggerOptions, RequestLogController } from './logging';
+import { compileSerializer } from './serializer';
 import { createTransportCheck } from './transport';
 
 async function registerSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
   const tileOrigins = settings.mapTiles ? [new URL(settings.mapTiles.urlTemplate).origin] : [];
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -33,6 +34,10 @@ async function registerSecurity(app: FastifyInstance, settings: Settings): Promi
       },
     },
   });
+  // Not @fastify/helmet, which builds the middleware again for each request.
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (settings.corsOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.corsOrigins,
@@ -82,8 +87,7 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     genReqId: () => randomUUID(),
     frameworkErrors: sendError,
   });
-  // Serializing through the response schema drops every field that the contract does not declare.
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(createNotFoundError(), request, reply));
   acceptEmptyJsonBody(app);

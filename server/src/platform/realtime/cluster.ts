@@ -2,7 +2,6 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Services } from '../context';
 import { createPool } from '../database/pool';
-import { emitNotificationsLocally } from './rooms';
 import type { SocketServer } from './socketServer';
 
 const resyncCheckIntervalMs = 1000;
@@ -47,7 +46,7 @@ export async function joinCluster({ sockets, settings, logger }: Services): Prom
       errorHandler: handleAdapterError,
     }),
   );
-  sockets.on('cluster:notifications', (deliveries) => emitNotificationsLocally(sockets, deliveries));
+
   sockets.on('cluster:resync', () => closeTransports(sockets));
 
   async function resyncClientsIfNeeded(): Promise<void> {

@@ -1,6 +1,9 @@
 import type { Topic } from '@parvis/core/api/socket';
 import type { Context } from '../context';
-import type { NotificationDelivery, SocketServer } from './socketServer';
+import type { Delivery, ServerEvent } from './socketServer';
+
+// Spreads the refetches that follow a company-wide change to about 200 a second on each node.
+const refetchDelayMsPerSocket = 5;
 
 /** Starts with the company's id, because client-chosen ids are unique only within a company. */
 export function getRoomName(context: Pick<Context, 'company'>, kind: string, id = ''): string {
@@ -11,21 +14,25 @@ function listUserRooms(context: Context, userIds: readonly string[]): string[] {
   return userIds.map((userId) => getRoomName(context, 'user', userId));
 }
 
-// Spreads the refetches that follow a company-wide change to about 200 a second on each node.
-const refetchDelayMsPerSocket = 5;
+function deliverAfterCommit(context: Context, delivery: Delivery): void {
+  context.afterCommit(() => context.services.eventRelay.deliver(delivery));
+}
+
+/** Emits `event` to the given users once the transaction commits. */
+export function publishEvent(context: Context, userIds: readonly string[], event: ServerEvent): void {
+  deliverAfterCommit(context, { rooms: listUserRooms(context, userIds), event });
+}
 
 export function publishCompanyChange(
   context: Context,
   topics: Topic[],
   excludedUserIds: string[] = [],
 ): void {
-  const { sockets } = context.services;
-  const audience = sockets
-    .to(getRoomName(context, 'company'))
-    .except(listUserRooms(context, excludedUserIds));
-  context.afterCommit(() =>
-    audience.emit('data:changed', topics, sockets.engine.clientsCount * refetchDelayMsPerSocket),
-  );
+  deliverAfterCommit(context, {
+    rooms: [getRoomName(context, 'company')],
+    excludedRooms: listUserRooms(context, excludedUserIds),
+    event: ['data:changed', topics, context.services.sockets.engine.clientsCount * refetchDelayMsPerSocket],
+  });
 }
 
 /** Tells the given users, or the whole company, to refetch `topics` once the transaction commits. */
@@ -34,25 +41,8 @@ export function publishChange(
   audience: readonly string[] | 'company',
   topics: Topic[],
 ): void {
-  if (audience === 'company') return publishCompanyChange(context, topics);
-  const rooms = listUserRooms(context, audience);
-  // Socket.IO treats an empty list of rooms as every socket.
-  if (rooms.length === 0) return;
-  context.afterCommit(() => context.services.sockets.to(rooms).emit('data:changed', topics));
-}
-
-export function emitNotificationsLocally(sockets: SocketServer, deliveries: NotificationDelivery[]): void {
-  for (const { room, notification } of deliveries)
-    sockets.local.to(room).emit('notification:new', notification);
-}
-
-/** Relays the whole list to the other nodes as one message, where emitting each would cost a query. */
-export function publishNotifications(context: Context, deliveries: NotificationDelivery[]): void {
-  const { sockets } = context.services;
-  context.afterCommit(() => {
-    emitNotificationsLocally(sockets, deliveries);
-    sockets.serverSideEmit('cluster:notifications', deliveries);
-  });
+  if (audience === 'company') publishCompanyChange(context, topics);
+  else publishEvent(context, audience, ['data:changed', topics]);
 }
 
 export function closeSockets(context: Context, kind: 'user' | 'session', id: string): void {

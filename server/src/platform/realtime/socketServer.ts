@@ -1,4 +1,3 @@
-import type { Notification } from '@parvis/core/api/notifications';
 import type { ClientEvents, ServerEvents } from '@parvis/core/api/socket';
 import { type Language, resolveLanguage } from '@parvis/core/rules/language';
 import { limits } from '@parvis/core/rules/limits';
@@ -11,11 +10,16 @@ import { createUserScope } from '../scopes';
 import type { Settings } from '../settings';
 import { getRoomName } from './rooms';
 
-export type NotificationDelivery = { room: string; notification: Notification };
+/** An event's name, followed by its arguments. */
+export type ServerEvent = {
+  [Name in keyof ServerEvents]: [Name, ...Parameters<ServerEvents[Name]>];
+}[keyof ServerEvents];
+
+export type Delivery = { rooms: string[]; excludedRooms?: string[]; event: ServerEvent };
 
 type SocketData = { scope: UserScope; language: Language; companyId: string; sessionId: string };
 type NodeEvents = {
-  'cluster:notifications': (deliveries: NotificationDelivery[]) => void;
+  'cluster:deliveries': (deliveries: Delivery[]) => void;
   'cluster:resync': () => void;
 };
 
