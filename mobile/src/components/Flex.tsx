@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../theme';
 
 type Props = ViewProps & {
-  gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   grow?: boolean;
 };
 
-export function Column({ gap = 'md', align, justify, grow, style, ...props }: Props): ReactNode {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[layout, grow && styles.grow, style]} />;
+function toViewProps({ gap = 'md', align, justify, grow, style, ...props }: Props): ViewProps {
+  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
+  return { ...props, style: [layout, grow && styles.grow, style] };
+}
+
+export function Column(props: Props): ReactNode {
+  return <View {...toViewProps(props)} />;
 }
 
 export function Row({
@@ -21,8 +25,32 @@ export function Row({
   style,
   ...props
 }: Props & { wrap?: boolean }): ReactNode {
-  return <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+  return <View {...toViewProps({ ...props, gap, align, style: [styles.row, wrap && styles.wrap, style] })} />;
 }
+
+// On the web a registered style is compiled once, and an inline one on each render.
+const gapStyles = StyleSheet.create({
+  none: { gap: 0 },
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+});
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-start': { justifyContent: 'flex-start' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../context/PreferencesContext';
 import { applyOpacity, type ColorName, radius } from '../theme';
@@ -8,14 +8,18 @@ export type IconType = LucideIcon;
 
 type Props = { icon: IconType; color?: ColorName; size?: number };
 
-export function Icon({ icon: Glyph, color = 'secondaryText', size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'secondaryText',
+  size = 20,
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 export function IconWell({ icon, color = 'primaryText', size = 44 }: Props): ReactNode {
   const backgroundColor = applyOpacity(useColors()[color], 0.09);

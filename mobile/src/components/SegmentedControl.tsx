@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../context/PreferencesContext';
+import { useOptimisticSelection } from '../lib/rendering';
 import { radius, space } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const [selectedValue, selectValue] = useOptimisticSelection(value, onChange);
   return (
     <View style={styles.track}>
       <ScrollView
@@ -25,13 +27,13 @@ export function SegmentedControl<Value extends string>({
         contentContainerStyle={styles.segments}
       >
         {options.map((option) => {
-          const isSelected = option.value === value;
+          const isSelected = option.value === selectedValue;
           return (
             <Touchable
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => selectValue(option.value)}
               style={styles.target}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors } from '../context/PreferencesContext';
+import { createStyleHook } from '../context/PreferencesContext';
 import { type ColorName, typography } from '../theme';
 
 type Props = TextProps & {
@@ -18,13 +18,13 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
         styles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         styles.shrink,
         centered && styles.centered,
         grow && styles.grow,
@@ -33,6 +33,10 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = createStyleHook((colors) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))),
+);
 
 const styles = StyleSheet.create({
   ...typography,

@@ -10,12 +10,11 @@ import { Toast } from './Toast';
 
 type Props = {
   entries: MenuEntry[];
-  activeName: string | undefined;
   onOpenEntry: (name: string) => void;
   children: ReactNode;
 };
 
-export function AppShell({ entries, activeName, onOpenEntry, children }: Props): ReactNode {
+export function AppShell({ entries, onOpenEntry, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -25,14 +24,13 @@ export function AppShell({ entries, activeName, onOpenEntry, children }: Props):
   const menu = useMemo(
     () => ({
       entries,
-      activeName,
       openSidebar: () => setIsSidebarOpen(true),
       openEntry(name: string) {
         setIsSidebarOpen(false);
         onOpenEntry(name);
       },
     }),
-    [entries, activeName, onOpenEntry],
+    [entries, onOpenEntry],
   );
 
   function closeSidebar(): void {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,14 +6,16 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../context/PreferencesContext';
+import { useOptimisticSelection } from '../lib/rendering';
 import { sizes } from '../theme';
-import { useMenu } from './menu';
+import { ActiveMenuNameContext, useMenu } from './menu';
 
 export function BottomTabBar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { entries, activeName, openEntry } = useMenu();
+  const { entries, openEntry } = useMenu();
+  const [activeName, selectName] = useOptimisticSelection(use(ActiveMenuNameContext), openEntry);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {entries
@@ -25,7 +27,7 @@ export function BottomTabBar(): ReactNode {
               key={name}
               role="tab"
               aria-selected={name === activeName}
-              onPress={() => openEntry(name)}
+              onPress={() => selectName(name)}
               style={styles.tab}
             >
               <Icon icon={icon} color={color} size={22} />

@@ -7,10 +7,17 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { nameByLanguage } from '../config/languages';
 import { usePreferences } from '../context/PreferencesContext';
+import { useOptimisticSelection } from '../lib/rendering';
 
 export function PreferenceToggles(): ReactNode {
   const { t } = useTranslation();
-  const { language, colorScheme, updatePreferences } = usePreferences();
+  const { updatePreferences, ...preferences } = usePreferences();
+  const [language, selectLanguage] = useOptimisticSelection(preferences.language, (value) =>
+    updatePreferences({ language: value }),
+  );
+  const [colorScheme, selectColorScheme] = useOptimisticSelection(preferences.colorScheme, (theme) =>
+    updatePreferences({ theme }),
+  );
   const otherLanguage = language === 'en' ? 'fr' : 'en';
   const isDark = colorScheme === 'dark';
   return (
@@ -18,7 +25,7 @@ export function PreferenceToggles(): ReactNode {
       <IconButton
         icon={Globe}
         label={nameByLanguage[otherLanguage]}
-        onPress={() => updatePreferences({ language: otherLanguage })}
+        onPress={() => selectLanguage(otherLanguage)}
       >
         <Text variant="captionStrong" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {otherLanguage.toUpperCase()}
@@ -27,7 +34,7 @@ export function PreferenceToggles(): ReactNode {
       <IconButton
         icon={isDark ? Sun : Moon}
         label={isDark ? t('Use the light theme') : t('Use the dark theme')}
-        onPress={() => updatePreferences({ theme: isDark ? 'light' : 'dark' })}
+        onPress={() => selectColorScheme(isDark ? 'light' : 'dark')}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,21 +12,22 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../context/PreferencesContext';
 import { useProfile } from '../context/ProfileContext';
+import { useDeferredMount, useOptimisticSelection } from '../lib/rendering';
 import { radius, sizes, space } from '../theme';
-import { type MenuEntry, useMenu } from './menu';
+import { ActiveMenuNameContext, type MenuEntry, useMenu } from './menu';
 
-function SidebarLink({ entry }: { entry: MenuEntry }): ReactNode {
+type LinkProps = { entry: MenuEntry; isActive: boolean; onSelect: (name: string) => void };
+
+const SidebarLink = memo(function SidebarLink({ entry, isActive, onSelect }: LinkProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { activeName, openEntry } = useMenu();
-  const isActive = entry.name === activeName;
   const color = isActive ? 'primaryText' : 'secondaryText';
   const activeStyle = entry.inHrGroup ? styles.activeChildLink : styles.activeLink;
   return (
     <Touchable
       role="link"
       aria-current={isActive ? 'page' : undefined}
-      onPress={() => openEntry(entry.name)}
+      onPress={() => onSelect(entry.name)}
       style={[styles.link, isActive && activeStyle]}
     >
       {isActive && <View style={styles.activeBar} />}
@@ -35,6 +36,46 @@ function SidebarLink({ entry }: { entry: MenuEntry }): ReactNode {
         {t(entry.title)}
       </Text>
     </Touchable>
+  );
+});
+
+/** The HR group follows Home, so that HR reaches its daily pages without scrolling. */
+function SidebarLinks(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { entries, openEntry } = useMenu();
+  const [activeName, selectName] = useOptimisticSelection(use(ActiveMenuNameContext), openEntry);
+
+  function renderLink(entry: MenuEntry): ReactNode {
+    return (
+      <SidebarLink
+        key={entry.name}
+        entry={entry}
+        isActive={entry.name === activeName}
+        onSelect={selectName}
+      />
+    );
+  }
+
+  const hrLinks = entries.filter((entry) => entry.inHrGroup).map(renderLink);
+  const [homeLink, ...otherLinks] = entries.filter((entry) => !entry.inHrGroup).map(renderLink);
+
+  return (
+    <ScrollView contentContainerStyle={styles.links}>
+      {homeLink}
+      {hrLinks.length > 0 && (
+        <>
+          <View style={styles.link}>
+            <Icon icon={ShieldCheck} size={22} />
+            <Text variant="label" color="secondaryText">
+              {t('Human resources')}
+            </Text>
+          </View>
+          <View style={styles.group}>{hrLinks}</View>
+        </>
+      )}
+      {otherLinks}
+    </ScrollView>
   );
 }
 
@@ -45,8 +86,7 @@ export function Sidebar({ onClose }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { company } = useProfile();
-  const { entries } = useMenu();
-  const hrEntries = entries.filter((entry) => entry.inHrGroup);
+  const hasLinks = useDeferredMount();
   return (
     <View
       role="navigation"
@@ -63,28 +103,7 @@ export function Sidebar({ onClose }: Props): ReactNode {
         </Column>
         {onClose && <IconButton icon={X} label={t('Close')} onPress={onClose} />}
       </Row>
-      <ScrollView contentContainerStyle={styles.links}>
-        {entries
-          .filter((entry) => !entry.inHrGroup)
-          .map((entry) => (
-            <SidebarLink key={entry.name} entry={entry} />
-          ))}
-        {hrEntries.length > 0 && (
-          <>
-            <View style={styles.link}>
-              <Icon icon={ShieldCheck} size={22} />
-              <Text variant="label" color="secondaryText">
-                {t('Human resources')}
-              </Text>
-            </View>
-            <View style={styles.group}>
-              {hrEntries.map((entry) => (
-                <SidebarLink key={entry.name} entry={entry} />
-              ))}
-            </View>
-          </>
-        )}
-      </ScrollView>
+      {hasLinks && <SidebarLinks />}
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function TabScene({ children }: Props): ReactNode {
 }
 
 // Unlike `display: 'none'`, this keeps the tab's layout and scroll position. A phone detaches the tab itself.
-const hiddenStyle = Platform.select<object>({ web: { visibility: 'hidden' } });
+const hiddenStyle = Platform.select<object>({ web: { visibility: 'hidden', contentVisibility: 'hidden' } });
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },

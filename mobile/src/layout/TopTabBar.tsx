@@ -7,6 +7,7 @@ import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../context/PreferencesContext';
 import type { TranslationKey } from '../i18n';
 import { useIsWide } from '../lib/layout';
+import { useOptimisticSelection } from '../lib/rendering';
 import { space } from '../theme';
 
 type Props = {
@@ -19,6 +20,7 @@ export function TopTabBar({ tabs, activeIndex, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
+  const [activeName, selectName] = useOptimisticSelection(Object.keys(tabs)[activeIndex] ?? '', onSelect);
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -27,15 +29,15 @@ export function TopTabBar({ tabs, activeIndex, onSelect }: Props): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
       >
-        {Object.entries(tabs).map(([name, { title, icon }], index) => {
-          const isActive = index === activeIndex;
+        {Object.entries(tabs).map(([name, { title, icon }]) => {
+          const isActive = name === activeName;
           const color = isActive ? 'primaryText' : 'mutedText';
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={isActive}
-              onPress={() => onSelect(name)}
+              onPress={() => selectName(name)}
               style={[styles.tab, isWide && styles.wideTab]}
             >
               <Icon icon={icon} color={color} size={18} />

@@ -14,12 +14,14 @@ export type MenuEntry = {
 type Menu = {
   /** The entries that the user's role may open, in display order. */
   entries: MenuEntry[];
-  activeName: string | undefined;
   openEntry: (name: string) => void;
   openSidebar: () => void;
 };
 
 export const MenuContext = createContext<Menu | null>(null);
+
+/** Apart from `MenuContext`, so a change of screen does not render every header again. */
+export const ActiveMenuNameContext = createContext('');
 
 export function useMenu(): Menu {
   return useRequiredContext(MenuContext);

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TopTabBar } from '../layout/TopTabBar';
-import { listTabScreenProps, type TabNavigatorProps } from './tabScreens';
+import { getTabScreenProps, type TabNavigatorProps } from './tabScreens';
 
 const Tabs = createBottomTabNavigator();
 
 /** Tabs that cannot be swiped, since a swipe on the carpool map has to pan it. */
 export function HubNavigator({ tabs }: TabNavigatorProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -15,8 +17,8 @@ export function HubNavigator({ tabs }: TabNavigatorProps): ReactNode {
         <TopTabBar tabs={tabs} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
     >
-      {listTabScreenProps(tabs).map((props) => (
-        <Tabs.Screen key={props.name} {...props} />
+      {Object.entries(tabs).map(([name, tab]) => (
+        <Tabs.Screen key={name} name={name} {...getTabScreenProps(tab, t(tab.title))} />
       ))}
     </Tabs.Navigator>
   );

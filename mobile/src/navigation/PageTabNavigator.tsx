@@ -1,11 +1,13 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TopTabBar } from '../layout/TopTabBar';
-import { listTabScreenProps, type TabNavigatorProps } from './tabScreens';
+import { getTabScreenProps, type TabNavigatorProps } from './tabScreens';
 
 const Tabs = createMaterialTopTabNavigator();
 
 export function PageTabNavigator({ tabs }: TabNavigatorProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -15,8 +17,8 @@ export function PageTabNavigator({ tabs }: TabNavigatorProps): ReactNode {
         <TopTabBar tabs={tabs} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
       )}
     >
-      {listTabScreenProps(tabs).map((props) => (
-        <Tabs.Screen key={props.name} {...props} />
+      {Object.entries(tabs).map(([name, tab]) => (
+        <Tabs.Screen key={name} name={name} {...getTabScreenProps(tab, t(tab.title))} />
       ))}
     </Tabs.Navigator>
   );

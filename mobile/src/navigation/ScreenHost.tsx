@@ -1,8 +1,9 @@
 import { hasAccess } from '@parvis/core/rules/people';
-import { type ComponentType, memo, type ReactNode, Suspense, useDeferredValue } from 'react';
+import { type ComponentType, memo, type ReactNode, Suspense } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { LoadingState, UnavailableState } from '../components/QueryState';
 import { useProfile } from '../context/ProfileContext';
+import { useDeferredMount } from '../lib/rendering';
 import type { ScreenDefinition } from './screenDefinition';
 
 type Props = { screen: ScreenDefinition; params: object | undefined };
@@ -11,8 +12,7 @@ type Props = { screen: ScreenDefinition; params: object | undefined };
 export const ScreenHost = memo(function ScreenHost({ screen, params }: Props): ReactNode {
   const { role } = useProfile();
   const Screen = screen.component as ComponentType<Pick<ScreenDefinition, 'tabs'>>;
-  // Mounts the screen in a second, interruptible render, so the tap that opened it is answered at once.
-  const isMounted = useDeferredValue(true, false);
+  const isMounted = useDeferredMount();
   if (!isMounted) return null;
   if (!hasAccess(role, screen.access ?? 'member')) return <UnavailableState />;
   return (

@@ -17,7 +17,7 @@ export const menuScreens = screens
   .sort((first, second) => (first.menu?.order ?? 0) - (second.menu?.order ?? 0));
 export const pushedScreens = screens.filter(({ menu }) => !menu);
 
-export type RootParams = { Main: NavigatorScreenParams<ParamListBase> };
+type RootParams = { Main: NavigatorScreenParams<ParamListBase> };
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['parvis://'],

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useSession } from '../lib/session';
 import { type ListQuery, useApiList } from './apiHooks';
 import { readHistory } from './chatCache';
-import { subscribeToChatEvents } from './chatEvents';
 import { getHistoryQueryOptions } from './chatSync';
 
 const maxPrefetchedGroups = 10;
@@ -21,7 +20,6 @@ export function useChatPrefetch(): void {
   const session = useSession();
   const groups = useOwnGroups().data;
 
-  useEffect(() => subscribeToChatEvents(session), [session]);
   useEffect(() => {
     for (const group of groups?.slice(0, maxPrefetchedGroups) ?? []) {
       const { firstSequence, revision } = readHistory(session.queryClient, group.id);

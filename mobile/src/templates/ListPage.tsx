@@ -15,6 +15,8 @@ import { radius, space } from '../theme';
 import { PageFooter, pageStyles } from './PageFooter';
 
 const addButtonSize = 52;
+// A batch of rows blocks input while it renders.
+const batchSize = 4;
 
 export type ListPageProps<Item> = {
   query: ListQuery<unknown>;
@@ -66,6 +68,8 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
           onEndReached={() => loadNextPage(query)}
           onEndReachedThreshold={1}
           windowSize={7}
+          initialNumToRender={batchSize}
+          maxToRenderPerBatch={batchSize}
           keyboardShouldPersistTaps="handled"
           refreshControl={<PullToRefresh onRefresh={onRefresh} />}
           tabIndex={0}
