@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { addCompany } from '@parvis/server/modules/onboarding/companies';
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { describeSampleCompany } from '../../dev/server/sampleCompany';
 import { HttpClient } from '../../dev/server/httpClient';
 import type { Cluster } from './cluster';
 
@@ -44,14 +45,7 @@ async function signIn({ nodes, inbox }: Cluster, email: string) {
 export async function createRound(cluster: Cluster, seed: number) {
   const drawInteger = createRandomSource(seed);
   const domain = `round${seed}.example`;
-  const company = {
-    name: domain,
-    domain,
-    currency: 'EUR',
-    timeZone: 'Europe/Paris',
-    hrName: 'Hanna Reyes',
-    hrEmail: `hr@${domain}`,
-  };
+  const company = describeSampleCompany(domain);
   const { companyId } = await addCompany(cluster.database, company);
   const hr = await signIn(cluster, company.hrEmail);
 

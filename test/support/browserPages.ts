@@ -1,8 +1,21 @@
-import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { UserClient } from '../../dev/server/httpClient';
 
 const phoneViewport = { width: 360, height: 740 };
 export const desktopViewport = { width: 1280, height: 800 };
+
+/** Not `storageState`, which opens a page of its own. The marker keeps a reload from undoing a sign-out. */
+async function storeSession(context: BrowserContext, user: UserClient) {
+  const items = {
+    'parvis.token': user.token,
+    'parvis.profile': JSON.stringify(await user.call('GET /me')),
+  };
+  await context.addInitScript(`
+    if (location.host && !sessionStorage.wasSignedIn) {
+      sessionStorage.wasSignedIn = true;
+      Object.assign(localStorage, ${JSON.stringify(items)});
+    }`);
+}
 
 /** Opens a page in a browser context of its own, already signed in when `user` is given. */
 export async function createAppPage(
@@ -11,12 +24,6 @@ export async function createAppPage(
   user: UserClient | null,
   options: BrowserContextOptions = {},
 ) {
-  const localStorage = user
-    ? [
-        { name: 'parvis.token', value: user.token ?? '' },
-        { name: 'parvis.profile', value: JSON.stringify(await user.call('GET /me')) },
-      ]
-    : [];
   const context = await browser.newContext({
     baseURL,
     viewport: phoneViewport,
@@ -24,9 +31,9 @@ export async function createAppPage(
     serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
-    storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
     ...options,
   });
+  if (user) await storeSession(context, user);
   return context.newPage();
 }
 

@@ -11,13 +11,13 @@ import {
   registerUser,
   startLocalServer,
 } from '../../dev/server/localServer';
+import { describeSampleCompany } from '../../dev/server/sampleCompany';
 import { createTestDatabase } from './templateDatabase';
 
 /** A new company: `employee` reports to `manager`, and `colleague` to `otherManager`. */
 async function seedTeam(server: LocalServer, companyOverrides = {}) {
   const domain = `c${randomBytes(4).toString('hex')}.example`;
-  const company = { name: 'Acme', domain, currency: 'EUR', timeZone: 'Europe/Paris', ...companyOverrides };
-  const hr = await registerCompany(server, { ...company, hrName: 'Hanna Reyes', hrEmail: `hr@${domain}` });
+  const hr = await registerCompany(server, { ...describeSampleCompany(domain), ...companyOverrides });
 
   function addUser(name: string, fields = {}) {
     return registerUser(server, hr, {
