@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 const lightPalette = {
   primary: '#375DFB',
@@ -87,18 +87,38 @@ export const sizes = {
   wideBreakpoint: 1024,
 } as const;
 
+/** Makes a font size follow the browser's setting, as it follows a phone's. The web accepts any CSS length. */
+function toFontSize(points: number): number {
+  return Platform.OS === 'web'
+    ? (`calc(${points / 16} * var(--text-unit, 1rem))` as unknown as number)
+    : points;
+}
+
+/** Returns a width or a height that grows with the user's text size. */
+export function scaleWithText(points: number): number {
+  return Platform.OS === 'web' ? toFontSize(points) : points * PixelRatio.getFontScale();
+}
+
+function createTextStyle(
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: TextStyle['fontWeight'],
+): TextStyle {
+  return { fontSize: toFontSize(fontSize), lineHeight: toFontSize(lineHeight), fontWeight };
+}
+
 export const typography = {
-  caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-  body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
-  strong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  eyebrow: { fontSize: 14, lineHeight: 20, fontWeight: '800' },
-  paragraph: { fontSize: 16, lineHeight: 24, fontWeight: '400' },
-  title: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
-  section: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
-  amount: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
-  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-  greeting: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
-  display: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
-} satisfies Record<string, TextStyle>;
+  caption: createTextStyle(12, 16, '500'),
+  captionStrong: createTextStyle(12, 16, '600'),
+  body: createTextStyle(14, 20, '400'),
+  label: createTextStyle(14, 20, '500'),
+  strong: createTextStyle(14, 20, '600'),
+  eyebrow: createTextStyle(14, 20, '800'),
+  paragraph: createTextStyle(16, 24, '400'),
+  title: createTextStyle(16, 22, '700'),
+  section: createTextStyle(18, 24, '600'),
+  amount: createTextStyle(18, 24, '700'),
+  heading: createTextStyle(20, 26, '700'),
+  greeting: createTextStyle(24, 30, '700'),
+  display: createTextStyle(30, 38, '700'),
+};

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { drawReceiptPhoto } from '../../dev/server/demo/receipts';
-import { chooseFiles, desktopViewport, getButton, getText } from '../support/browserPages';
+import { registerCompany } from '../../dev/server/localServer';
+import { describeSampleCompany } from '../../dev/server/sampleCompany';
+import { chooseFiles, desktopViewport, getButton, getText, setTextScale } from '../support/browserPages';
 import { test } from '../support/browserTest';
 import { createSubmittedReport, lineFields } from '../support/expenses';
 
@@ -46,4 +48,17 @@ test('a profile photo can be added', async ({ team, openApp }) => {
     buffer: await drawReceiptPhoto(lineFields),
   });
   await expect(getButton(page, 'Remove photo')).toBeVisible();
+});
+
+test('text follows the browser’s font size', async ({ team, openApp }) => {
+  const page = await openApp(team.employee);
+  await setTextScale(page, 2);
+  await expect(getText(page, 'New expense')).toHaveCSS('font-size', '28px');
+});
+
+test('Home leads the first HR manager to add people', async ({ server, openApp }) => {
+  const hr = await registerCompany(server, describeSampleCompany('alone.example'));
+  const page = await openApp(hr);
+  await getButton(page, /Start by adding your people/).click();
+  await expect(getButton(page, 'Add a person')).toBeVisible();
 });

@@ -10,7 +10,14 @@ import {
 } from '../support/browserPages';
 import { test } from '../support/browserTest';
 import { fillLine } from '../support/expensePages';
-import { createLine, createSubmittedReport, lineFields, rejectReport, setRate } from '../support/expenses';
+import {
+  createLine,
+  createSubmittedReport,
+  lineFields,
+  rejectReport,
+  setRate,
+  uploadPhoto,
+} from '../support/expenses';
 
 async function openFirstReview(page) {
   await getButton(page, 'To review: 1').click();
@@ -130,4 +137,35 @@ test('leaving a form with unsaved input asks first', async ({ team, openApp }) =
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await expect(getField(page, 'Merchant')).toHaveValue('Brasserie');
+});
+
+test('closing the tab with unsaved input asks first', async ({ team, openApp }) => {
+  const page = await openApp(team.employee, 'expenses/new');
+  await getField(page, 'Merchant').pressSequentially('Brasserie');
+  const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.accept();
+});
+
+test('a tap on a receipt enlarges it', async ({ team, openApp }) => {
+  const { lines } = await createSubmittedReport(team.employee, [
+    { receiptId: await uploadPhoto(team.employee) },
+  ]);
+  const page = await openApp(team.manager, `expense-lines/${lines[0].id}`);
+  await getButton(page, 'Zoom in').click();
+  const { width } = await page.getByAltText('Receipt, page 1').boundingBox();
+  expect(width).toBeGreaterThan(1.5 * page.viewportSize().width);
+});
+
+test('the camera takes several receipts in a row', async ({ team, openApp }) => {
+  const page = await openApp(team.employee, 'expenses', { permissions: ['camera'] });
+  await getButton(page, 'Camera').click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await page.context().setOffline(true);
+  await getButton(page, 'Take the photo').click();
+  await expect(getText(page, '1 receipt added')).toBeVisible();
+  await getButton(page, 'Take the photo').click();
+  await expect(getText(page, '2 receipts added')).toBeVisible();
+  await getButton(page, 'Done').click();
+  await expect(getText(page, 'Pending')).toHaveCount(2);
 });

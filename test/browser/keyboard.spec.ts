@@ -54,3 +54,18 @@ test('Escape closes a dialog', async ({ team, openApp }) => {
   await page.keyboard.press('Escape');
   await expect(getDialog(page)).toBeHidden();
 });
+
+test('the space bar toggles a switch', async ({ team, openApp }) => {
+  const page = await openApp(team.employee, 'profile');
+  const alertSwitch = page.getByRole('switch', { name: 'E-mail alerts' });
+  await alertSwitch.press('Space');
+  await expect(alertSwitch).not.toBeChecked();
+});
+
+test('Enter in a field submits its dialog', async ({ team, openApp }) => {
+  const page = await openApp(team.employee, 'community/deals');
+  await getButton(page, 'Post a deal').click();
+  await getField(page, 'Title').fill('City bike');
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, /City bike/)).toBeVisible();
+});

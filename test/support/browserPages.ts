@@ -1,7 +1,7 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { UserClient } from '../../dev/server/httpClient';
 
-const phoneViewport = { width: 360, height: 740 };
+export const phoneViewport = { width: 360, height: 740 };
 export const desktopViewport = { width: 1280, height: 800 };
 
 /** Not `storageState`, which opens a page of its own. The marker keeps a reload from undoing a sign-out. */
@@ -58,7 +58,7 @@ export function getDialog(page: Page) {
 /** Presses a button, then the button of the same name in the confirmation that it opens. */
 export async function pressAndConfirm(page: Page, name: string) {
   await getButton(page, name).click();
-  await getButton(getDialog(page), name).click();
+  await getButton(page.getByRole('dialog', { name: /\?$/ }), name).click();
 }
 
 export async function chooseFiles(
@@ -71,6 +71,12 @@ export async function chooseFiles(
     getButton(page, buttonName).click(),
   ]);
   await fileChooser.setFiles(files);
+}
+
+/** Changes the font size in the browser's settings. */
+export async function setTextScale(page: Page, scale: number) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
 
 /** Makes the API and the socket unreachable while the app's own files still load. Call it before `goto`. */

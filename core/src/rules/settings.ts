@@ -19,6 +19,6 @@ export function validateContributionRange(minCents: number, maxCents: number): V
 }
 
 /** Converts a typed rate such as `0,529` to the decimal string that the API takes. */
-export function normalizeRateInput(input: string): string {
+export function normalizeDecimalInput(input: string): string {
   return input.replace(/\s/g, '').replace(',', '.');
 }

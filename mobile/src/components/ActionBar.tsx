@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../lib/connectivity';
@@ -27,10 +27,18 @@ export type Action = {
 /** `false` entries are skipped, so a list can read `[canEdit && { … }]`. */
 export type Actions = (Action | false)[];
 
-/** `compact` fits three buttons inside a card on a phone; `stacked` gives each its own row. */
-type Props = { actions: Actions; compact?: boolean; stacked?: boolean };
+export type ActionBarHandle = { pressAction: (action: Action) => void };
 
-export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
+/** `compact` fits three buttons inside a card on a phone; `stacked` gives each its own row; `alignEnd` does not stretch them. */
+type Props = {
+  actions: Actions;
+  compact?: boolean;
+  stacked?: boolean;
+  alignEnd?: boolean;
+  ref?: Ref<ActionBarHandle>;
+};
+
+export function ActionBar({ actions, compact, stacked, alignEnd, ref }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { runTask, runningTaskName, error } = useTaskRunner();
@@ -50,6 +58,13 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
     return !isOnline && !action.worksOffline;
   }
 
+  function pressAction(action: Action): void {
+    if (action.confirmation) setActionToConfirm(action);
+    else if (!isBlockedOffline(action)) runAction(action);
+  }
+
+  useImperativeHandle(ref, () => ({ pressAction }));
+
   return (
     <Column gap="sm">
       {error && <Notice tone="danger" message={error.message} />}
@@ -58,7 +73,7 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
           {t('Some actions need a connection.')}
         </Text>
       )}
-      <Row wrap>
+      <Row justify="flex-end" wrap>
         {visibleActions.map((action) => (
           <Button
             key={action.label}
@@ -67,8 +82,12 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
             variant={action.variant}
             busy={runningTaskName === action.label}
             disabled={action.disabled === true || runningTaskName !== null || isBlockedOffline(action)}
-            onPress={() => (action.confirmation ? setActionToConfirm(action) : runAction(action))}
-            style={[compact ? styles.compactButton : styles.button, stacked && styles.stackedButton]}
+            onPress={() => pressAction(action)}
+            style={[
+              compact ? styles.compactButton : styles.button,
+              stacked && styles.stackedButton,
+              alignEnd && styles.endButton,
+            ]}
           />
         ))}
       </Row>
@@ -87,6 +106,7 @@ export function ActionBar({ actions, compact, stacked }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, minHeight: sizes.control },
+  endButton: { flexGrow: 0, minWidth: 140 },
   stackedButton: { width: '100%' },
   compactButton: { flexGrow: 1, gap: 6, paddingHorizontal: space.sm },
 });

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme';
+import { scaleWithText, space } from '../theme';
 
 type Props = ViewProps & {
   gap?: keyof typeof gapStyles;
   align?: keyof typeof alignStyles;
   justify?: keyof typeof justifyStyles;
   grow?: boolean;
+  /** Grows, but keeps a readable width: in a wrapping row, what follows moves to the next line. */
+  reflow?: boolean;
 };
 
-function toViewProps({ gap = 'md', align, justify, grow, style, ...props }: Props): ViewProps {
+function toViewProps({ gap = 'md', align, justify, grow, reflow, style, ...props }: Props): ViewProps {
   const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
-  return { ...props, style: [layout, grow && styles.grow, style] };
+  return { ...props, style: [layout, grow && flexStyles.grow, reflow && flexStyles.reflow, style] };
 }
 
 export function Column(props: Props): ReactNode {
@@ -55,5 +57,9 @@ const justifyStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+});
+
+export const flexStyles = StyleSheet.create({
   grow: { flex: 1 },
+  reflow: { flex: 1, minWidth: scaleWithText(90) },
 });

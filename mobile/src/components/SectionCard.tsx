@@ -11,8 +11,8 @@ type TitleProps = { title: string; link?: { label: string; onPress: () => void }
 export function SectionTitle({ title, link }: TitleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row>
-      <Text role="heading" aria-level={2} variant="section" grow>
+    <Row wrap>
+      <Text role="heading" aria-level={2} variant="section" reflow>
         {title}
       </Text>
       {link && <Button variant="link" style={styles.link} {...link} />}

@@ -54,7 +54,7 @@ const useStyles = createStyleHook((colors) =>
     track: { borderRadius: radius.md, backgroundColor: colors.track },
     segments: { flexGrow: 1 },
     target: { flexGrow: 1, padding: space.xs, outlineOffset: -2 },
-    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radius.sm },
+    segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.sm },
     selectedSegment: { backgroundColor: colors.surface },
   }),
 );

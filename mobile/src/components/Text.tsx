@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { createStyleHook } from '../context/PreferencesContext';
 import { type ColorName, typography } from '../theme';
+import { flexStyles } from './Flex';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
   color?: ColorName;
   centered?: boolean;
   grow?: boolean;
+  reflow?: boolean;
 };
+
+/** react-native-web ignores `maxFontSizeMultiplier`, so this limits the unit of the theme's font sizes. */
+function getScaleLimitStyle(maxScale: number | null | undefined): object | null {
+  return Platform.OS === 'web' && maxScale ? { '--text-unit': `min(1rem, ${16 * maxScale}px)` } : null;
+}
 
 export function Text({
   variant = 'body',
   color = 'text',
   centered,
   grow,
+  reflow,
   style,
   ...props
 }: Props): ReactNode {
@@ -27,7 +35,9 @@ export function Text({
         colorStyles[color],
         styles.shrink,
         centered && styles.centered,
-        grow && styles.grow,
+        grow && flexStyles.grow,
+        reflow && flexStyles.reflow,
+        getScaleLimitStyle(props.maxFontSizeMultiplier),
         style,
       ]}
     />
@@ -40,7 +50,6 @@ const useColorStyles = createStyleHook((colors) =>
 
 const styles = StyleSheet.create({
   ...typography,
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
-  grow: { flex: 1 },
 });

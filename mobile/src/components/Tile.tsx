@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createStyleHook } from '../context/PreferencesContext';
 import { useIsWide } from '../lib/layout';
-import { type ColorName, radius } from '../theme';
+import { type ColorName, radius, scaleWithText } from '../theme';
 import { Column } from './Flex';
 import { type IconType, IconWell } from './Icon';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ const useStyles = createStyleHook((colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       flexBasis: '45%',
+      minWidth: scaleWithText(140),
       flexGrow: 1,
       gap: 10,
       paddingHorizontal: 10,

@@ -21,7 +21,7 @@ export const configByImportKind: Record<ImportKind, ImportKindConfig> = {
     summary: 'Names, managers, departments and salaries',
     help: 'People are matched by employee number, else by e-mail. An empty cell changes nothing, and nobody is removed by being left out.',
     icon: Contact,
-    color: 'primary',
+    color: 'primaryText',
   },
   benefits: {
     title: 'Benefit balances',

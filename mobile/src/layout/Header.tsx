@@ -58,7 +58,15 @@ export function Header({ title, onBack, action }: Props): ReactNode {
         {!onBack && !isWide && (
           <IconButton icon={Menu} color="text" label={t('Menu')} onPress={openSidebar} />
         )}
-        <Text role="heading" aria-level={1} variant="title" numberOfLines={1} grow style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          grow
+          style={styles.title}
+        >
           {title}
         </Text>
         {action}

@@ -1,6 +1,8 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode, use } from 'react';
+import { memo, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,6 +47,7 @@ function SidebarLinks(): ReactNode {
   const styles = useStyles();
   const { entries, openEntry } = useMenu();
   const [activeName, selectName] = useOptimisticSelection(use(ActiveMenuNameContext), openEntry);
+  const [isHrGroupOpen, setIsHrGroupOpen] = useState(true);
 
   function renderLink(entry: MenuEntry): ReactNode {
     return (
@@ -65,13 +68,18 @@ function SidebarLinks(): ReactNode {
       {homeLink}
       {hrLinks.length > 0 && (
         <>
-          <View style={styles.link}>
+          <Touchable
+            aria-expanded={isHrGroupOpen}
+            onPress={() => setIsHrGroupOpen(!isHrGroupOpen)}
+            style={styles.link}
+          >
             <Icon icon={ShieldCheck} size={22} />
-            <Text variant="label" color="secondaryText">
+            <Text variant="label" color="secondaryText" grow>
               {t('Human resources')}
             </Text>
-          </View>
-          <View style={styles.group}>{hrLinks}</View>
+            <Icon icon={isHrGroupOpen ? ChevronUp : ChevronDown} size={18} />
+          </Touchable>
+          {isHrGroupOpen && <View style={styles.group}>{hrLinks}</View>}
         </>
       )}
       {otherLinks}

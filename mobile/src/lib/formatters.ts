@@ -15,6 +15,9 @@ export type Formatters = {
   formatMoney: (cents: number, currency: string) => string;
   formatNumber: (value: number) => string;
   formatPlainDate: (plainDate: string) => string;
+  /** `month` starts with `YYYY-MM`. */
+  formatMonth: (month: string, pattern?: string) => string;
+  formatDate: (instant: string) => string;
   formatDateTime: (instant: string) => string;
   /** `pattern` is a date-fns pattern. */
   formatInstant: (instant: string, pattern: string) => string;
@@ -29,6 +32,10 @@ function createFormatters(language: Language): Formatters {
     formatMoney: (cents, currency) => formatMoney(cents, currency, language),
     formatNumber: (value) => value.toLocaleString(localeByLanguage[language], { maximumFractionDigits: 8 }),
     formatPlainDate: (plainDate) => formatPlainDate(plainDate, language),
+    // The 15th falls in the same month in every time zone.
+    formatMonth: (month, pattern = 'MMMM yyyy') =>
+      format(`${month.slice(0, 7)}-15T12:00:00Z`, pattern, { locale }),
+    formatDate: (instant) => format(instant, 'd MMM yyyy', { locale }),
     formatDateTime: (instant) => format(instant, 'd MMM yyyy, HH:mm', { locale }),
     formatInstant: (instant, pattern) => format(instant, pattern, { locale }),
     formatAge: (instant) =>

@@ -9,6 +9,10 @@ import {
 } from 'react-hook-form';
 import { getLanguage, i18n } from '../i18n';
 import { RequestError } from './requestError';
+import { createContext } from 'react';
+
+/** What Enter does in a one-line field, in a browser. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 /** What every field component accepts. */
 export type FieldProps<Value> = {

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { ActionBar } from '../components/ActionBar';
+import { ActionBar, type ActionBarHandle } from '../components/ActionBar';
 import type { ButtonVariant } from '../components/Button';
 import { DiscardChangesDialog } from '../components/ConfirmDialog';
 import { Dialog } from '../components/Dialog';
-import { submitForm } from '../lib/forms';
+import { SubmitContext, submitForm } from '../lib/forms';
 import { runAfterModalDismissal } from '../lib/modalDismissal';
 
 type Props<Values extends FieldValues> = {
@@ -29,6 +29,8 @@ export function FormModal<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const actionBar = useRef<ActionBarHandle>(null);
+  const submitAction = { label: submitLabel, variant: submitVariant, run: handleSubmit };
 
   async function handleSubmit(): Promise<void> {
     await submitForm(form, onSubmit);
@@ -44,9 +46,9 @@ export function FormModal<Values extends FieldValues>({
     <Dialog
       title={title}
       onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
-      footer={<ActionBar actions={[{ label: submitLabel, variant: submitVariant, run: handleSubmit }]} />}
+      footer={<ActionBar ref={actionBar} actions={[submitAction]} />}
     >
-      {children}
+      <SubmitContext value={() => actionBar.current?.pressAction(submitAction)}>{children}</SubmitContext>
       {isConfirmingClose && (
         <DiscardChangesDialog onConfirm={handleDiscard} onCancel={() => setIsConfirmingClose(false)} />
       )}

@@ -1,21 +1,13 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { Action } from '../components/ActionBar';
-import { DiscardChangesDialog } from '../components/ConfirmDialog';
 import { ScrollPage, type ScrollPageProps } from './ScrollPage';
+import { LeaveGuard } from '../components/LeaveGuard';
 
 type Props = Omit<ScrollPageProps, 'onRefresh'> & { isDirty: boolean };
 
 /** Asks before unsaved input is lost. Navigation that one of `actions` performs is let through. */
 export function FormPage({ isDirty, actions = [], children, wide }: Props): ReactNode {
-  const navigation = useNavigation();
-  const [blockedNavigation, setBlockedNavigation] = useState<NavigationAction | null>(null);
   const isActionRunning = useRef(false);
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isActionRunning.current) navigation.dispatch(data.action);
-    else setBlockedNavigation(data.action);
-  });
 
   async function runAction(action: Action): Promise<void> {
     isActionRunning.current = true;
@@ -32,12 +24,7 @@ export function FormPage({ isDirty, actions = [], children, wide }: Props): Reac
       actions={actions.map((action) => action && { ...action, run: () => runAction(action) })}
     >
       {children}
-      {blockedNavigation && (
-        <DiscardChangesDialog
-          onConfirm={() => navigation.dispatch(blockedNavigation)}
-          onCancel={() => setBlockedNavigation(null)}
-        />
-      )}
+      <LeaveGuard isDirty={isDirty} canLeave={() => isActionRunning.current} />
     </ScrollPage>
   );
 }

@@ -13,6 +13,7 @@ import { createStyleHook } from '../context/PreferencesContext';
 import type { ListQuery } from '../services/apiHooks';
 import { radius, space } from '../theme';
 import { PageFooter, pageStyles } from './PageFooter';
+import { useIsWide } from '../lib/layout';
 
 const addButtonSize = 52;
 // A batch of rows blocks input while it renders.
@@ -48,6 +49,17 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
     dense,
   } = props;
   const styles = useStyles();
+  const isWide = useIsWide();
+  // A wide screen has room to name the button, and a floating one would cover a table's row menus.
+  const floatingButton = isWide ? undefined : addButton;
+  const addAction: Actions[number] = isWide &&
+    addButton !== undefined && {
+      label: addButton.label,
+      icon: Plus,
+      variant: actions.some(Boolean) ? 'secondary' : 'primary',
+      worksOffline: true,
+      run: addButton.onPress,
+    };
   const isRefused = query.data !== undefined && getVisibleData(query) === undefined;
   return (
     <View style={pageStyles.page}>
@@ -76,16 +88,20 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
           contentContainerStyle={[
             pageStyles.column,
             wide && pageStyles.wideColumn,
-            addButton && styles.clearOfAddButton,
+            floatingButton && styles.clearOfAddButton,
           ]}
         />
-        {addButton && (
-          <Touchable aria-label={addButton.label} onPress={addButton.onPress} style={styles.addButton}>
+        {floatingButton && (
+          <Touchable
+            aria-label={floatingButton.label}
+            onPress={floatingButton.onPress}
+            style={styles.addButton}
+          >
             <Icon icon={Plus} color="onPrimary" size={24} />
           </Touchable>
         )}
       </View>
-      <PageFooter actions={actions} wide={wide} />
+      <PageFooter actions={[addAction, ...actions]} wide={wide} />
     </View>
   );
 }

@@ -80,7 +80,7 @@ export function TablePage<Item extends { id: string }>({
         {otherCells
           .filter(({ content }) => Boolean(content))
           .map(({ title, content }) => (
-            <Row key={title} gap="md" justify="space-between">
+            <Row key={title} gap="xs" justify="space-between" wrap>
               <View>
                 <Text variant="caption" color="mutedText">
                   {title}

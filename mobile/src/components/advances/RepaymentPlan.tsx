@@ -6,15 +6,13 @@ import { useFormatters } from '../../lib/formatters';
 import { DetailRow } from '../DetailRow';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
-import { useMonthFormatter } from './monthFormatter';
 
 type Props = { request: AdvanceTerms & { currency: string } };
 
 /** The instalments that the request would have if it were paid out today. */
 export function RepaymentPlan({ request }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth } = useFormatters();
   const instalments = planInstalments(request, useCompanyToday());
   const [first] = instalments;
   const last = instalments.at(-1);

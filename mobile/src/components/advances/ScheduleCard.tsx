@@ -15,7 +15,6 @@ import { Icon } from '../Icon';
 import { RowMenu } from '../RowMenu';
 import { SectionCard } from '../SectionCard';
 import { Text } from '../Text';
-import { useMonthFormatter } from './monthFormatter';
 import { RepaymentProgress } from './RepaymentProgress';
 
 type InstalmentProps = { request: AdvanceRequest; instalment: Instalment };
@@ -25,8 +24,7 @@ function InstalmentMenu({
   instalment: { id, dueMonth, amountCents, actions },
 }: InstalmentProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth } = useFormatters();
   const { repayInstalment, deferInstalment } = useAdvanceCommands();
   const deferredMonth = getDeferredMonth(request.instalments.at(-1)?.dueMonth ?? dueMonth, useCompanyToday());
   const amount = formatMoney(amountCents, request.currency);
@@ -64,8 +62,7 @@ function InstalmentMenu({
 
 function InstalmentRow({ request, instalment }: InstalmentProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatInstant } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatDate, formatMonth } = useFormatters();
   const { dueMonth, originalDueMonth, recoveredAt } = instalment;
   const hasMenuColumn = request.instalments.some(({ actions }) => actions.length > 0);
   return (
@@ -87,7 +84,7 @@ function InstalmentRow({ request, instalment }: InstalmentProps): ReactNode {
         )}
         {recoveredAt !== null && (
           <Text variant="caption" color="mutedText">
-            {t('Repaid on {{date}}', { date: formatInstant(recoveredAt, 'd MMM yyyy') })}
+            {t('Repaid on {{date}}', { date: formatDate(recoveredAt) })}
           </Text>
         )}
       </Column>

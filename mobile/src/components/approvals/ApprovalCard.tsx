@@ -21,19 +21,19 @@ type Props = {
 /** The list card of any record that goes through approval. */
 export function ApprovalCard({ request, title, caption, amount, onPress, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDate } = useFormatters();
   const isOwn = useProfile().id === request.userId;
   return (
     <ListCard onPress={onPress}>
       <Row justify="space-between" wrap>
         <Text variant="caption" color="mutedText">
-          {request.submittedAt ? `${formatInstant(request.submittedAt, 'd MMM yyyy')} · ${caption}` : caption}
+          {request.submittedAt ? `${formatDate(request.submittedAt)} · ${caption}` : caption}
         </Text>
         <ApprovalStatusPill request={request} />
       </Row>
-      <Row>
+      <Row wrap>
         {!isOwn && <Avatar person={request.owner} />}
-        <Column gap="none" grow>
+        <Column gap="none" reflow>
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>

@@ -2,6 +2,7 @@ import type { Benefit, BenefitChanges } from '@parvis/core/api/benefits';
 import { formatAmountInput, parseAmount } from '@parvis/core/rules/amounts';
 import type { BenefitKind } from '@parvis/core/rules/benefits';
 import type { Language } from '@parvis/core/rules/language';
+import { pickChangedFields } from '../../lib/changedFields';
 
 export type BenefitValues = {
   kind: BenefitKind;
@@ -38,8 +39,5 @@ export function toBenefitFields(values: BenefitValues, currency: string): Requir
 
 /** Leaves out untouched fields, so an edit does not overwrite a balance that changed meanwhile. */
 export function toBenefitChanges(values: BenefitValues, benefit: Benefit): BenefitChanges {
-  const fields = Object.entries(toBenefitFields(values, benefit.currency));
-  return Object.fromEntries(
-    fields.filter(([name, value]) => value !== benefit[name as keyof BenefitChanges]),
-  );
+  return pickChangedFields(benefit, toBenefitFields(values, benefit.currency));
 }

@@ -1,20 +1,15 @@
 import type { OrgUnit } from '@parvis/core/api/company';
 import Network from 'lucide-react-native/icons/network';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FieldProps } from '../../lib/forms';
 import { useUnitSearch } from '../../services/company';
 import { space } from '../../theme';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { EmptyState } from '../EmptyState';
 import { PickerBox } from '../fields/PickerBox';
-import { SearchBox } from '../fields/SearchBox';
 import { IconRow } from '../IconRow';
-import { loadNextPage } from '../NextPageState';
-import { QueryState } from '../QueryState';
+import { SearchDialog } from '../SearchDialog';
 
 export type UnitReference = Pick<OrgUnit, 'id' | 'name'>;
 
@@ -31,18 +26,14 @@ function UnitDialog({ label, excludedId, onChange, onClose }: Props & { onClose:
   }
 
   return (
-    <Dialog
+    <SearchDialog
       title={label}
-      footer={<Button label={t('Top level')} variant="secondary" onPress={() => handlePick(null)} />}
-      onClose={onClose}
-      hasList
-    >
-      <SearchBox label={t('Search')} value={search} onChange={setSearch} />
-      <FlatList
-        data={query.data?.filter(({ id, parentId }) => id !== excludedId && parentId !== excludedId)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        renderItem={({ item: { id, name, parentName } }) => (
+      search={search}
+      onSearchChange={setSearch}
+      query={query}
+      items={query.data?.filter(({ id, parentId }) => id !== excludedId && parentId !== excludedId)}
+      renderItem={({ id, name, parentName }) => (
+        <View style={styles.row}>
           <IconRow
             icon={Network}
             color="violet"
@@ -50,15 +41,11 @@ function UnitDialog({ label, excludedId, onChange, onClose }: Props & { onClose:
             caption={parentName ?? undefined}
             onPress={() => handlePick({ id, name })}
           />
-        )}
-        onEndReached={() => loadNextPage(query)}
-        ListEmptyComponent={
-          <QueryState query={query}>
-            {() => <EmptyState icon={SearchX} title={t('No unit to choose')} />}
-          </QueryState>
-        }
-      />
-    </Dialog>
+        </View>
+      )}
+      footer={<Button label={t('Top level')} variant="secondary" onPress={() => handlePick(null)} />}
+      onClose={onClose}
+    />
   );
 }
 
@@ -79,5 +66,5 @@ export function ParentUnitField(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
+  row: { paddingBottom: space.sm },
 });

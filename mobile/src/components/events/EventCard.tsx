@@ -29,8 +29,8 @@ export function EventCard({ event }: Props): ReactNode {
   const formatters = useFormatters();
   return (
     <ListCard edgeTone={getEventTone(event)} onPress={() => navigation.navigate('Event', { id: event.id })}>
-      <Row>
-        <Text variant="strong" grow numberOfLines={3}>
+      <Row wrap>
+        <Text variant="strong" reflow numberOfLines={3}>
           {event.title}
         </Text>
         <EventStatusPill event={event} />

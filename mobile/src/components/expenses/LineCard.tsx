@@ -49,8 +49,8 @@ export function LineSummary({ line }: { line: LocalLine }): ReactNode {
           <IconWell icon={line.trip ? Car : category.icon} size={thumbnailSize} />
         )}
         <Column gap="xs" grow>
-          <Row align="flex-start">
-            <Text variant="strong" numberOfLines={2} grow>
+          <Row align="flex-start" wrap>
+            <Text variant="strong" numberOfLines={2} reflow>
               {line.merchant}
             </Text>
             <Text variant="title">{formatMoney(line.amountCents, line.currency)}</Text>

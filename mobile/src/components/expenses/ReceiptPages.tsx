@@ -1,11 +1,14 @@
 import { Image, type ImageLoadEventData } from 'expo-image';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../context/PreferencesContext';
-import { radius } from '../../theme';
+import { radius, space } from '../../theme';
 import { ApiImage } from '../ApiImage';
-import { Column } from '../Flex';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 type ReceiptSource = { localUri: string } | { url: string; pageCount: number };
 
@@ -28,20 +31,45 @@ function ReceiptPage({ source, page }: { source: ReceiptSource; page: number }):
 
 type Props = { source: ReceiptSource };
 
-/** Shows every page at the full available width. */
+/** Shows every page at the available width. A tap enlarges them, for small print. */
 export function ReceiptPages({ source }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isZoomed, setIsZoomed] = useState(false);
   const pageCount = 'pageCount' in source ? source.pageCount : 1;
   return (
-    <Column gap="sm">
-      {Array.from({ length: pageCount }, (_value, index) => (
-        <ReceiptPage key={index} source={source} page={index + 1} />
-      ))}
-    </Column>
+    <ScrollView horizontal contentContainerStyle={isZoomed ? styles.zoomed : styles.fitted}>
+      <Touchable
+        aria-label={isZoomed ? t('Zoom out') : t('Zoom in')}
+        onPress={() => setIsZoomed(!isZoomed)}
+        style={styles.pages}
+      >
+        {Array.from({ length: pageCount }, (_value, index) => (
+          <ReceiptPage key={index} source={source} page={index + 1} />
+        ))}
+        <View style={styles.zoomBadge}>
+          <Icon icon={isZoomed ? ZoomOut : ZoomIn} />
+        </View>
+      </Touchable>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook((colors) =>
   StyleSheet.create({
+    fitted: { width: '100%' },
+    zoomed: { width: '220%' },
+    pages: { flex: 1, gap: space.sm, outlineOffset: -2 },
+    zoomBadge: {
+      position: 'absolute',
+      top: space.sm,
+      start: space.sm,
+      padding: 6,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.full,
+      backgroundColor: colors.surface,
+    },
     page: {
       width: '100%',
       borderWidth: 1,

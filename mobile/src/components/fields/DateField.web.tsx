@@ -25,7 +25,8 @@ export function DateField({
     outlineColor: colors.primary,
     backgroundColor: colors.surface,
     color: colors.text,
-    font: `${typography.paragraph.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+    fontSize: typography.paragraph.fontSize,
+    fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   };
   // `max` limits the year to four digits.
   const max = mode === 'date' ? '2100-12-31' : undefined;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FieldProps } from '../../lib/forms';
 import { Column, Row } from '../Flex';
 import { DateField } from './DateField';
+import { scaleWithText } from '../../theme';
 
 /** In the device's time zone. Either part may be empty while it is being entered. */
 export type LocalDateTime = { date: string; time: string };
@@ -28,8 +29,8 @@ type Props = FieldProps<LocalDateTime> & { timeLabel: string };
 
 export function DateTimeField({ value, onChange, timeLabel, ...dateProps }: Props): ReactNode {
   return (
-    <Row align="flex-start">
-      <Column grow>
+    <Row align="flex-start" wrap>
+      <Column reflow>
         <DateField {...dateProps} value={value.date} onChange={(date) => onChange({ ...value, date })} />
       </Column>
       <View style={styles.time}>
@@ -45,5 +46,5 @@ export function DateTimeField({ value, onChange, timeLabel, ...dateProps }: Prop
 }
 
 const styles = StyleSheet.create({
-  time: { width: '44%' },
+  time: { width: '44%', minWidth: scaleWithText(110) },
 });

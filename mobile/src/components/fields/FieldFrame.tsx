@@ -54,6 +54,10 @@ export const useInputStyles = createStyleHook((colors) =>
       color: colors.text,
       fontSize: typography.paragraph.fontSize,
     },
-    multilineInput: { paddingVertical: 12, textAlignVertical: 'top' },
+    multilineInput: {
+      paddingVertical: 12,
+      lineHeight: typography.title.lineHeight,
+      textAlignVertical: 'top',
+    },
   }),
 );

@@ -3,19 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import type { FieldProps } from '../../lib/forms';
 import { useDirectorySearch } from '../../services/directory';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
-import { loadNextPage } from '../NextPageState';
 import { PersonRow } from '../PersonRow';
-import { QueryState } from '../QueryState';
-import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
-import { SearchBox } from './SearchBox';
+import { SearchDialog } from '../SearchDialog';
 
 type Exclusions = { excludedIds?: string[] };
 type DialogProps = Exclusions & {
@@ -36,26 +31,18 @@ export function PersonDialog({ title, excludedIds = [], footer, onPick, onClose 
   }
 
   return (
-    <Dialog title={title} footer={footer} onClose={onClose} hasList>
-      <SearchBox label={t('Search')} value={search} onChange={setSearch} />
-      <FlatList
-        data={query.data?.filter(({ id }) => !excludedIds.includes(id))}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
-          <PersonRow person={item} caption={item.department || item.email} onPress={() => handlePick(item)} />
-        )}
-        onEndReached={() => loadNextPage(query)}
-        ListEmptyComponent={
-          <QueryState query={query}>
-            {() => (
-              <Text color="mutedText" centered>
-                {t('Nothing matches your search')}
-              </Text>
-            )}
-          </QueryState>
-        }
-      />
-    </Dialog>
+    <SearchDialog
+      title={title}
+      search={search}
+      onSearchChange={setSearch}
+      query={query}
+      items={query.data?.filter(({ id }) => !excludedIds.includes(id))}
+      renderItem={(user) => (
+        <PersonRow person={user} caption={user.department || user.email} onPress={() => handlePick(user)} />
+      )}
+      footer={footer}
+      onClose={onClose}
+    />
   );
 }
 

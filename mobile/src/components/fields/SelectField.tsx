@@ -2,7 +2,7 @@ import { foldText } from '@parvis/core/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { FieldProps } from '../../lib/forms';
 import { space } from '../../theme';
 import { Dialog } from '../Dialog';
@@ -11,7 +11,7 @@ import type { Option } from '../SegmentedControl';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PickerBox } from './PickerBox';
-import { SearchBox } from './SearchBox';
+import { SearchDialog } from '../SearchDialog';
 
 const maxOptionsWithoutSearch = 8;
 
@@ -61,19 +61,14 @@ function OptionDialog<Value>({
     foldText(`${option.label} ${option.description ?? ''}`).includes(foldText(search)),
   );
   return (
-    <Dialog title={label} onClose={onClose} hasList>
-      <SearchBox label={t('Search')} value={search} onChange={setSearch} />
-      <FlatList
-        data={matches}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={
-          <Text color="mutedText" centered>
-            {t('Nothing matches your search')}
-          </Text>
-        }
-      />
-    </Dialog>
+    <SearchDialog
+      title={label}
+      search={search}
+      onSearchChange={setSearch}
+      items={matches}
+      renderItem={renderOption}
+      onClose={onClose}
+    />
   );
 }
 

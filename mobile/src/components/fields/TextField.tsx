@@ -1,10 +1,12 @@
-import { type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, use, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useColors } from '../../context/PreferencesContext';
-import type { FieldProps } from '../../lib/forms';
-import { typography } from '../../theme';
+import { type FieldProps, SubmitContext } from '../../lib/forms';
+import { scaleWithText } from '../../theme';
 import { Icon, type IconType } from '../Icon';
 import { FieldFrame, useInputStyles } from './FieldFrame';
+
+const lineHeight = 24;
 
 type Props = FieldProps<string> &
   Omit<TextInputProps, 'value' | 'onChange' | 'style'> & {
@@ -29,7 +31,7 @@ export function TextBox({
   const [isFocused, setIsFocused] = useState(false);
   const multilineStyle = lineCount !== undefined && [
     styles.multilineInput,
-    { minHeight: (lineCount + 1) * typography.paragraph.lineHeight },
+    { minHeight: scaleWithText((lineCount + 1) * lineHeight) },
   ];
   return (
     <View style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}>
@@ -52,9 +54,10 @@ export function TextBox({
 }
 
 export function TextField({ hint, ...props }: Props): ReactNode {
+  const submitForm = use(SubmitContext);
   return (
     <FieldFrame label={props.label} error={props.error} hint={hint}>
-      <TextBox {...props} />
+      <TextBox onSubmitEditing={Platform.select({ web: submitForm })} {...props} />
     </FieldFrame>
   );
 }

@@ -43,8 +43,8 @@ export function MoneyItemRow({ item, amount, caption, warning, selection }: Prop
           })
         }
       >
-        <Row gap="md">
-          <Column gap="none" grow>
+        <Row gap="md" wrap>
+          <Column gap="none" reflow>
             <Text variant="label" color={color} numberOfLines={2}>
               {title}
             </Text>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TranslationKey } from '../../i18n';
 import { useFormatters } from '../../lib/formatters';
-import { useMonthFormatter } from '../advances/monthFormatter';
 import { setMembership } from '../Checkbox';
 import { ListCard } from '../ListCard';
 import { PersonRow } from '../PersonRow';
@@ -28,8 +27,7 @@ type Props = {
 
 export function PayeeCard({ payee, currency, exclusion }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth } = useFormatters();
   const { maskedIban, holderName } = payee;
   const account = holderName === payee.name ? [maskedIban] : [maskedIban, holderName];
 

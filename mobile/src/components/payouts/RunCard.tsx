@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../lib/formatters';
-import { useMonthFormatter } from '../advances/monthFormatter';
 import { Row } from '../Flex';
 import { ListCard } from '../ListCard';
 import { Pill } from '../Pill';
@@ -28,13 +27,12 @@ export function RunStatusPill({ run }: Props): ReactNode {
 export function RunCard({ run }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPlainDate } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatPlainDate, formatMonth } = useFormatters();
   const warning = useUnsentFileWarning(run);
   const name = t('Run {{number}}', { number: run.number });
   return (
     <ListCard onPress={() => navigation.navigate('PayoutRun', { id: run.id })}>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="caption" color="mutedText">
           {formatPlainDate(run.executionDate)} · {t('{{count}} people', { count: run.payeeCount })}
         </Text>

@@ -13,8 +13,8 @@ type Props = { survey: SurveySummary };
 export function SurveyCard({ survey }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstant } = useFormatters();
-  const closingDate = formatInstant(survey.closesAt, 'd MMM yyyy');
+  const { formatInstant, formatDate } = useFormatters();
+  const closingDate = formatDate(survey.closesAt);
   const questionCount = t('{{count}} questions', { count: survey.questionCount });
   return (
     <ListCard onPress={() => navigation.navigate('Survey', { id: survey.id })}>

@@ -24,7 +24,8 @@ export function useCardActions(): { listActions: (card: Card) => Actions; modal:
         run: () => unfreezeCard(id),
       },
       actions.includes('freeze') && {
-        label: t('Freeze'),
+        // On a card that its holder froze, this stops the holder from unfreezing it.
+        label: card.status === 'frozen' ? t('Keep frozen') : t('Freeze'),
         variant: 'danger',
         confirmation: {
           title: t('Freeze the card of {{name}}?', { name: card.holder.name }),

@@ -1,7 +1,7 @@
 import type { Rate } from '@parvis/core/api/rates';
 import { validatePlainDate } from '@parvis/core/rules/dates';
 import { validateRate } from '@parvis/core/rules/money';
-import { normalizeRateInput } from '@parvis/core/rules/settings';
+import { normalizeDecimalInput } from '@parvis/core/rules/settings';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,13 +30,13 @@ export function RateModal({ initialRate, onClose }: Props): ReactNode {
   const form = useForm({ defaultValues: { currency, date, rate: formatRate(rate, language) } });
   const currencyField = useField(form, 'currency', (code) => (code ? null : { code: 'value_required' }));
   const dateField = useField(form, 'date', validatePlainDate);
-  const rateField = useField(form, 'rate', (text) => validateRate(normalizeRateInput(text)));
+  const rateField = useField(form, 'rate', (text) => validateRate(normalizeDecimalInput(text)));
   return (
     <FormModal
       title={isNew ? t('Add a rate') : t('Edit rate')}
       form={form}
       submitLabel={t('Save')}
-      onSubmit={(values) => saveRate({ ...values, rate: normalizeRateInput(values.rate) })}
+      onSubmit={(values) => saveRate({ ...values, rate: normalizeDecimalInput(values.rate) })}
       onClose={onClose}
     >
       {isNew ? (

@@ -5,7 +5,7 @@ export const rateCurrencyOptions = currencies
   .filter(({ code }) => code !== 'EUR')
   .map(({ code, name }) => ({ value: code, label: code, description: name }));
 
-/** Formats a decimal string with the language's separator; `normalizeRateInput` is its inverse. */
+/** Formats a decimal string with the language's separator; `normalizeDecimalInput` is its inverse. */
 export function formatRate(rate: string, language: Language): string {
   return language === 'fr' ? rate.replace('.', ',') : rate;
 }

@@ -9,6 +9,7 @@ import { SelectField } from '../../components/fields/SelectField';
 import { Column, Row } from '../../components/Flex';
 import type { TranslationKey } from '../../i18n';
 import { useFilteredPerson } from '../../services/audit';
+import { scaleWithText } from '../../theme';
 
 export type AuditFilters = { kind?: AuditKind; userId?: string; from?: string; to?: string };
 
@@ -73,5 +74,5 @@ export function AuditFilterBar({ filters, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(150) },
 });

@@ -19,7 +19,7 @@ function BenefitDetail({ benefit, onRefresh }: { benefit: Benefit; onRefresh: ()
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
-  const { formatMoney, formatPlainDate, formatInstant } = useFormatters();
+  const { formatMoney, formatPlainDate, formatDate } = useFormatters();
   const { listBenefitActions, editModal } = useBenefitActions(() => navigation.goBack());
   const { valueCents, balanceCents, validUntil, currency } = benefit;
   const cents = balanceCents ?? valueCents;
@@ -32,7 +32,7 @@ function BenefitDetail({ benefit, onRefresh }: { benefit: Benefit; onRefresh: ()
         caption={
           balanceCents === null
             ? undefined
-            : t('Balance on {{date}}', { date: formatInstant(benefit.updatedAt, 'd MMM yyyy') })
+            : t('Balance on {{date}}', { date: formatDate(benefit.updatedAt) })
         }
         status={<ValidityPill validUntil={validUntil} />}
       >

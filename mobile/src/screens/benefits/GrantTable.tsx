@@ -17,7 +17,7 @@ type Props = {
 
 export function GrantTable({ tabs, addButton, onOpenGrant }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatNumber } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const { withdrawGrant } = useBenefitCommands();
   const query = useBenefitGrants();
 
@@ -53,7 +53,7 @@ export function GrantTable({ tabs, addButton, onOpenGrant }: Props): ReactNode {
           weight: 2,
           renderCell: ({ audienceName }) => audienceName ?? t('Everyone'),
         },
-        { title: t('Date'), renderCell: ({ createdAt }) => formatInstant(createdAt, 'd MMM yyyy') },
+        { title: t('Date'), renderCell: ({ createdAt }) => formatDate(createdAt) },
         {
           title: t('Beneficiaries'),
           alignEnd: true,

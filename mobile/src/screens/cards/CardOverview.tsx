@@ -35,7 +35,7 @@ function Figure({ label, value, caption }: { label: string; value: string; capti
 
 function CardFigure({ card }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatPlainDate, formatInstant } = useFormatters();
+  const { formatMoney, formatPlainDate, formatMonth } = useFormatters();
   const { balanceCents, statementDate, currency } = card;
   const monthSpent = formatMoney(card.monthSpentCents, currency);
   if (balanceCents !== null)
@@ -48,8 +48,7 @@ function CardFigure({ card }: Props): ReactNode {
     );
   if (statementDate === null)
     return <Text color="secondaryText">{t('No statement has been imported for this card yet.')}</Text>;
-  // A timestamp without an offset is local, so the device's time zone cannot shift the month.
-  const month = formatInstant(`${statementDate}T12:00:00`, 'MMMM');
+  const month = formatMonth(statementDate, 'MMMM');
   return (
     <Figure
       label={t('Spent in {{month}}', { month })}

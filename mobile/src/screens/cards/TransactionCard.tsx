@@ -41,9 +41,9 @@ export function TransactionCard({ transaction }: Props): ReactNode {
       onPress={() => navigation.navigate('CardTransaction', { id })}
       edgeTone={needsExpense ? 'warning' : undefined}
     >
-      <Row>
+      <Row wrap>
         <TransactionIcon transaction={transaction} />
-        <Column gap="xs" grow>
+        <Column gap="xs" reflow>
           <Text variant="strong" numberOfLines={2}>
             {transaction.merchant}
           </Text>

@@ -3,14 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Actions } from '../../components/ActionBar';
 import { PersonRow } from '../../components/PersonRow';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
 import { RowMenu } from '../../components/RowMenu';
 import { SectionTitle } from '../../components/SectionCard';
-import { createStyleHook } from '../../context/PreferencesContext';
 import { useProfile } from '../../context/ProfileContext';
 import { useHeaderAction } from '../../layout/headerOptions';
 import { AddMembersModal } from '../../modals/chat/AddMembersModal';
@@ -18,12 +16,11 @@ import { RenameGroupModal } from '../../modals/chat/RenameGroupModal';
 import { useChatCommands, useGroup, useGroupMembers } from '../../services/chat';
 import { DetailHead } from '../../templates/DetailHead';
 import { ListPage } from '../../templates/ListPage';
-import { radius, space } from '../../theme';
+import { CompactCard } from '../../components/CompactCard';
 
 function MemberCard({ group, member }: { group: Group; member: GroupMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   const { removeMember } = useChatCommands();
   const isSelf = useProfile().id === member.id;
   const actions: Actions = [
@@ -48,13 +45,13 @@ function MemberCard({ group, member }: { group: Group; member: GroupMember }): R
     </>
   );
   return (
-    <View style={styles.member}>
+    <CompactCard>
       <PersonRow
         person={member}
         caption={member.active ? member.department : t('No longer in the company')}
         trailing={trailing}
       />
-    </View>
+    </CompactCard>
   );
 }
 
@@ -148,16 +145,3 @@ type Props = { id: string };
 export function GroupDetailsScreen({ id }: Props): ReactNode {
   return <QueryState query={useGroup(id)}>{(group) => <GroupDetails group={group} />}</QueryState>;
 }
-
-const useStyles = createStyleHook((colors) =>
-  StyleSheet.create({
-    member: {
-      paddingHorizontal: 12,
-      paddingVertical: space.xs,
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: radius.md,
-      backgroundColor: colors.surface,
-    },
-  }),
-);

@@ -21,7 +21,7 @@ import type { UnitModalTarget } from '../../modals/company/UnitModal';
 import { useCompanyCommands } from '../../services/company';
 import { type ChartRow, isUnit, type NodeRow, type PendingRow } from '../../services/orgChart';
 import { sizes, space } from '../../theme';
-import { CompactCard } from './CompactCard';
+import { CompactCard } from '../../components/CompactCard';
 
 // Deeper rows are not indented further, so that a name still fits on a phone.
 const maxIndentDepth = 7;

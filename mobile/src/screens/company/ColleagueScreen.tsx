@@ -1,5 +1,5 @@
 import type { User } from '@parvis/core/api/people';
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Network from 'lucide-react-native/icons/network';
 import type { ReactNode } from 'react';
@@ -13,12 +13,11 @@ import { useProfile } from '../../context/ProfileContext';
 import { useUser } from '../../services/directory';
 import { useReportingLines } from '../../services/orgChart';
 import { ListPage } from '../../templates/ListPage';
-import { CompactCard } from './CompactCard';
+import { CompactCard } from '../../components/CompactCard';
 
 function ColleagueDetail({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
-  const linkTo = useLinkTo();
   const { id, managerId, managerName } = user;
   const isSelf = useProfile().id === id;
   const reportsQuery = useReportingLines(id);
@@ -56,7 +55,7 @@ function ColleagueDetail({ user }: { user: User }): ReactNode {
         !isSelf && {
           label: t('Send a message'),
           icon: MessageCircle,
-          run: () => linkTo(`/app/direct-messages/${id}`),
+          run: () => navigation.navigate('DirectMessage', { userId: id }),
         },
       ]}
     />

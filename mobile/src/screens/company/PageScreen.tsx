@@ -19,7 +19,7 @@ type Props = { id: string };
 export function PageScreen({ id }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstant } = useFormatters();
+  const { formatDate } = useFormatters();
   const { deletePage } = useCompanyCommands();
   const isHr = useProfile().role === 'hr';
   const query = useCompanyPage(id);
@@ -51,7 +51,7 @@ export function PageScreen({ id }: Props): ReactNode {
                 {title}
               </Text>
               <Text variant="caption" color="mutedText">
-                {t('Last edited on {{date}}', { date: formatInstant(updatedAt, 'd MMM yyyy') })}
+                {t('Last edited on {{date}}', { date: formatDate(updatedAt) })}
               </Text>
             </Column>
             <PageBody source={body} />

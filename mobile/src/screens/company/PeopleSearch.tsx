@@ -6,7 +6,7 @@ import { SearchBox } from '../../components/fields/SearchBox';
 import { PersonRow } from '../../components/PersonRow';
 import { useDirectorySearch } from '../../services/directory';
 import { ListPage } from '../../templates/ListPage';
-import { CompactCard } from './CompactCard';
+import { CompactCard } from '../../components/CompactCard';
 
 type Props = { tabs: ReactNode };
 

@@ -1,5 +1,5 @@
 import type { Deal } from '@parvis/core/api/deals';
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
@@ -25,7 +25,6 @@ import { DealStatusPill, useDealPrice } from './DealCard';
 function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => unknown }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
   const showToast = useToast();
   const { formatAge } = useFormatters();
   const { deleteDeal, reportDeal, restoreDeal } = useDealCommands();
@@ -45,7 +44,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => unknown 
       icon={MessageCircle}
       color="primaryText"
       label={t('Write to {{name}}', { name: author.name })}
-      onPress={() => linkTo(`/app/direct-messages/${author.id}`)}
+      onPress={() => navigation.navigate('DirectMessage', { userId: author.id })}
     />
   );
   return (

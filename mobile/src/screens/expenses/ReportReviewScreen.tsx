@@ -49,9 +49,9 @@ function ReportStep({ report, queue, progress, onNext }: StepProps & { report: E
         ]}
       >
         {progress}
-        <Row>
+        <Row wrap>
           <Avatar person={report.owner} />
-          <Column gap="none" grow>
+          <Column gap="none" reflow>
             <Text role="heading" aria-level={2} variant="strong">
               {report.title}
             </Text>

@@ -1,5 +1,7 @@
 import type { ExpenseReport } from '@parvis/core/api/expenses';
+import { getReportPdfName } from '@parvis/core/rules/reportPdf';
 import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +10,6 @@ import { ApprovalStatusPill } from '../../components/approvals/ApprovalStatusPil
 import { ApprovalTimeline } from '../../components/approvals/ApprovalTimeline';
 import { LineCard } from '../../components/expenses/LineCard';
 import { Column } from '../../components/Flex';
-import { ReportPdfButton } from '../../components/insights/ReportPdfButton';
 import { QueryState } from '../../components/QueryState';
 import { SectionTitle } from '../../components/SectionCard';
 import { useProfile } from '../../context/ProfileContext';
@@ -21,6 +22,8 @@ import { useLocalLines, useUnreportedLines } from '../../services/expenseLines';
 import { useReport, useReportCommands } from '../../services/expenses';
 import { DetailHead } from '../../templates/DetailHead';
 import { ScrollPage } from '../../templates/ScrollPage';
+import { ActionBar } from '../../components/ActionBar';
+import { useFileDownloader } from '../../services/files';
 
 function EditReportModal({ report, onClose }: { report: ExpenseReport; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +51,7 @@ function ReportDetail({ report, fetchedAt, onRefresh }: DetailProps): ReactNode 
   const navigation = useNavigation();
   const { outbox } = useSession();
   const { formatMoney } = useFormatters();
+  const downloadFile = useFileDownloader();
   const commands = useReportCommands();
   const [isEditing, setIsEditing] = useState(false);
   const { id, actions, currency } = report;
@@ -130,7 +134,16 @@ function ReportDetail({ report, fetchedAt, onRefresh }: DetailProps): ReactNode 
         ))}
       </Column>
       <ApprovalTimeline request={report} />
-      <ReportPdfButton report={report} />
+      <ActionBar
+        actions={[
+          {
+            label: t('Download as PDF'),
+            icon: FileDown,
+            variant: 'secondary',
+            run: () => downloadFile(`/expense-reports/${id}/pdf`, getReportPdfName(report)),
+          },
+        ]}
+      />
       {isEditing && <EditReportModal report={report} onClose={() => setIsEditing(false)} />}
       {rejectModal}
     </ScrollPage>

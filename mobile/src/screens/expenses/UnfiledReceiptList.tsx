@@ -39,8 +39,8 @@ function ReceiptCard({ receipt }: { receipt: LocalReceipt }): ReactNode {
       <Row>
         <ReceiptThumbnail url={receipt.receiptUrl} file={entry?.file} />
         <Column gap="xs" grow>
-          <Row>
-            <Text variant="strong" numberOfLines={2} grow>
+          <Row wrap>
+            <Text variant="strong" numberOfLines={2} reflow>
               {receipt.merchant ?? t('Receipt')}
             </Text>
             <Pill label={t(label)} tone={tone} />

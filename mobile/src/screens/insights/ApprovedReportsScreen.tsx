@@ -13,7 +13,7 @@ import { RecordListPage } from './RecordListPage';
 export function ApprovedReportsScreen(params: PeriodParams & { speed?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstant } = useFormatters();
+  const { formatDate } = useFormatters();
   const { formatDuration } = useInsightFormatters();
   const period = usePeriod(params);
   const speed = approvalSpeeds.find((name) => name === params.speed);
@@ -39,7 +39,7 @@ export function ApprovedReportsScreen(params: PeriodParams & { speed?: string })
         <RecordCard
           owner={report.owner}
           title={report.title}
-          dateLabel={formatInstant(report.approvedAt, 'd MMM yyyy')}
+          dateLabel={formatDate(report.approvedAt)}
           cents={report.totalCents}
           pillLabel={formatDuration(report.approvalSeconds)}
           onPress={() => navigation.navigate('ExpenseReport', { id: report.id })}

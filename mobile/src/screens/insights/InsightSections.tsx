@@ -33,8 +33,8 @@ type Props = { insights: Insights };
 export function MonthSection({ insights: { spending, currency } }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
-  const { formatMonth, formatShortAmount } = useInsightFormatters();
+  const { formatMoney, formatMonth } = useFormatters();
+  const { formatShortAmount } = useInsightFormatters();
   return (
     <SectionCard
       title={t('By month, in {{currency}}', { currency })}
@@ -45,7 +45,7 @@ export function MonthSection({ insights: { spending, currency } }: Props): React
           label: formatMonth(month, 'MMM'),
           value: totalCents,
           valueLabel: formatShortAmount(totalCents, currency),
-          description: `${formatMonth(month, 'MMMM yyyy')}: ${formatMoney(totalCents, currency)}`,
+          description: `${formatMonth(month)}: ${formatMoney(totalCents, currency)}`,
           onPress: () => navigation.navigate('SpendingLines', { lastMonth: month, monthCount: '1' }),
         }))}
       />

@@ -25,7 +25,7 @@ export function InsightTiles({ insights }: { insights: Insights }): ReactNode {
   const spendingTile = (
     <Tile
       icon={ReceiptText}
-      color="primary"
+      color="primaryText"
       label={t('Spending')}
       value={formatMoney(spending.totalCents, currency)}
       onPress={() => navigation.navigate('SpendingLines', params)}
@@ -71,7 +71,9 @@ export function InsightTiles({ insights }: { insights: Insights }): ReactNode {
   return (
     <Column gap="sm">
       <Row>{spendingTile}</Row>
-      <Row align="stretch">{approvalTiles}</Row>
+      <Row align="stretch" wrap>
+        {approvalTiles}
+      </Row>
       {chargeTile && <Row>{chargeTile}</Row>}
     </Column>
   );

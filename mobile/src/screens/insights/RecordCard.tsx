@@ -23,9 +23,9 @@ export function RecordCard({ owner, title, dateLabel, cents, pillLabel, onPress 
   const { formatMoney } = useFormatters();
   return (
     <ListCard onPress={onPress}>
-      <Row>
+      <Row wrap>
         <Avatar person={owner} />
-        <Column gap="none" grow>
+        <Column gap="none" reflow>
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>

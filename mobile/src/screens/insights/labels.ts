@@ -12,8 +12,6 @@ export const labelBySpeed: Record<ApprovalSpeed, TranslationKey> = {
 };
 
 type InsightFormatters = {
-  /** `pattern` is a date-fns pattern. */
-  formatMonth: (month: string, pattern: string) => string;
   formatPeriod: (period: Period) => string;
   formatDuration: (seconds: number) => string;
   /** At most three digits and no currency, such as `12.3k`. */
@@ -23,15 +21,10 @@ type InsightFormatters = {
 
 export function useInsightFormatters(): InsightFormatters {
   const { t } = useTranslation();
-  const { formatInstant, formatNumber } = useFormatters();
-
-  function formatMonth(month: string, pattern: string): string {
-    // A time with no offset is parsed in the device's time zone, so the month cannot shift.
-    return formatInstant(`${month}-01T12:00:00`, pattern);
-  }
+  const { formatMonth, formatNumber } = useFormatters();
 
   function formatPeriod(period: Period): string {
-    if (period.monthCount === 1) return formatMonth(period.lastMonth, 'MMMM yyyy');
+    if (period.monthCount === 1) return formatMonth(period.lastMonth);
     return [getFirstMonth(period), period.lastMonth]
       .map((month) => formatMonth(month, 'MMM yyyy'))
       .join(' – ');
@@ -53,7 +46,6 @@ export function useInsightFormatters(): InsightFormatters {
   }
 
   return {
-    formatMonth,
     formatPeriod,
     formatDuration,
     formatShortAmount,

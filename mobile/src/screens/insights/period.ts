@@ -1,6 +1,5 @@
-import { getPlainDate } from '@parvis/core/rules/dates';
 import { defaultInsightMonths, type Period } from '@parvis/core/rules/insights';
-import { useProfile } from '../../context/ProfileContext';
+import { useCompanyToday } from '../../context/ProfileContext';
 
 export type PeriodParams = { lastMonth?: string; monthCount?: string };
 
@@ -10,9 +9,9 @@ export function toPeriodParams({ lastMonth, monthCount }: Period): PeriodParams 
 
 /** A missing parameter defaults to the months that end with the company's current one. */
 export function usePeriod({ lastMonth, monthCount }: PeriodParams): Period {
-  const { timeZone } = useProfile().company;
+  const today = useCompanyToday();
   return {
-    lastMonth: lastMonth ?? getPlainDate(new Date(), timeZone).slice(0, 7),
+    lastMonth: lastMonth ?? today.slice(0, 7),
     monthCount: Number(monthCount ?? defaultInsightMonths),
   };
 }

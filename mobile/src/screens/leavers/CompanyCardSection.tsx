@@ -9,6 +9,7 @@ import { IconRow } from '../../components/IconRow';
 import { Notice } from '../../components/Notice';
 import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../lib/formatters';
+import { formatCardNumber } from '../../config/cards';
 
 type Props = { departure: Departure };
 
@@ -29,7 +30,7 @@ export function CompanyCardSection({ departure: { card, active, currency } }: Pr
       <IconRow
         icon={CreditCard}
         color="violet"
-        title={`•••• ${card.last4}`}
+        title={formatCardNumber(card.last4)}
         caption={captionByState[card.state]}
         onPress={() => navigation.navigate('HrCard', { id: card.id })}
       />

@@ -1,5 +1,4 @@
 import type { Departure } from '@parvis/core/api/leavers';
-
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -9,6 +8,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { IconRow } from '../../components/IconRow';
 import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../lib/formatters';
+import { labelByAdvanceType } from '../../config/advances';
 
 type Props = { departure: Departure };
 
@@ -66,7 +66,7 @@ export function MoneyCard({ departure }: Props): ReactNode {
           key={advance.id}
           icon={HandCoins}
           color="warning"
-          title={advance.type === 'loan' ? t('Loan') : t('Salary advance')}
+          title={t(labelByAdvanceType[advance.type])}
           caption={describeAdvance(advance)}
           onPress={() => navigation.navigate('Advance', { id: advance.id })}
         />

@@ -1,10 +1,8 @@
 import { postLimits } from '@parvis/core/rules/news';
 import { validateLength } from '@parvis/core/rules/text';
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardChangesDialog } from '../../components/ConfirmDialog';
 import { TextField } from '../../components/fields/TextField';
 import { IconButton } from '../../components/IconButton';
 import { useIsOnline } from '../../lib/connectivity';
@@ -12,6 +10,7 @@ import { useFormatters } from '../../lib/formatters';
 import { createId } from '../../lib/ids';
 import { useTaskRunner } from '../../lib/taskRunner';
 import { useFeedbackCommands } from '../../services/news';
+import { LeaveGuard } from '../../components/LeaveGuard';
 
 function createEmptyComment(): { id: string; text: string } {
   return { id: createId(), text: '' };
@@ -21,18 +20,14 @@ type Props = { postId: string };
 
 export function CommentForm({ postId }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatViolation } = useFormatters();
   const isOnline = useIsOnline();
   const { createComment } = useFeedbackCommands(postId);
   const { runTask, runningTaskName, error } = useTaskRunner();
   const [comment, setComment] = useState(createEmptyComment);
-  const [blockedNavigation, setBlockedNavigation] = useState<NavigationAction | null>(null);
   const hasText = comment.text.trim() !== '';
   const isSending = runningTaskName !== null;
   const violation = validateLength(comment.text, postLimits.commentLength);
-
-  usePreventRemove(hasText, ({ data }) => setBlockedNavigation(data.action));
 
   async function sendComment(): Promise<void> {
     await createComment(comment);
@@ -59,12 +54,7 @@ export function CommentForm({ postId }: Props): ReactNode {
           />
         }
       />
-      {blockedNavigation && (
-        <DiscardChangesDialog
-          onConfirm={() => navigation.dispatch(blockedNavigation)}
-          onCancel={() => setBlockedNavigation(null)}
-        />
-      )}
+      <LeaveGuard isDirty={hasText} />
     </>
   );
 }

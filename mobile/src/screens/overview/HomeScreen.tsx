@@ -10,6 +10,7 @@ import { FeedHeader } from './FeedHeader';
 import { Greeting } from './Greeting';
 import { HomeHighlights } from './HomeHighlights';
 import { HomeTiles } from './HomeTiles';
+import { FirstStepCard } from './FirstStepCard';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactNode {
           <Greeting />
           {home && (
             <>
+              {isHr && posts.length === 0 && <FirstStepCard />}
               <HomeTiles home={home} />
               <HomeHighlights home={home} />
               <FeedHeader

@@ -18,7 +18,7 @@ import { formatCount, useFormatters } from '../../lib/formatters';
 function CardTile({ card }: { card: CardSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatInstant } = useFormatters();
+  const { formatMoney, formatMonth } = useFormatters();
   const { balanceCents, statementDate, monthSpentCents, currency } = card;
   if (balanceCents === null && statementDate === null) return null;
 
@@ -28,8 +28,8 @@ function CardTile({ card }: { card: CardSummary }): ReactNode {
       icon={CreditCard}
       color="success"
       label={
-        balanceCents === null
-          ? t('Spent in {{month}}', { month: formatInstant(`${statementDate}T12:00`, 'LLLL') })
+        balanceCents === null && statementDate !== null
+          ? t('Spent in {{month}}', { month: formatMonth(statementDate, 'MMMM') })
           : balanceLabel
       }
       value={formatMoney(balanceCents ?? monthSpentCents, currency)}

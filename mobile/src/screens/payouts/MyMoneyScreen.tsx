@@ -5,7 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMonthFormatter } from '../../components/advances/monthFormatter';
 import { DetailRow } from '../../components/DetailRow';
 import { Column, Row } from '../../components/Flex';
 import { type IconType, IconWell } from '../../components/Icon';
@@ -58,12 +57,11 @@ function AmountCard({ icon, color, title, section, currency, children }: AmountC
 
 function OwnPayoutCard({ payout, currency }: { payout: OwnPayout; currency: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatPlainDate } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatPlainDate, formatMonth } = useFormatters();
   const { status, executionDate, transferCents, maskedIban, payMonth } = payout;
   return (
     <ListCard>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="strong">{formatPlainDate(executionDate)}</Text>
         {status === 'open' ? (
           <Pill tone="primary" label={t('In preparation')} />
@@ -82,8 +80,7 @@ function OwnPayoutCard({ payout, currency }: { payout: OwnPayout; currency: stri
 
 function MoneyOverview({ money, onRefresh }: { money: MyMoney; onRefresh: () => unknown }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth } = useFormatters();
   const payoutsQuery = useOwnPayouts();
   const { currency, nextDeduction, outstandingCents } = money;
   return (

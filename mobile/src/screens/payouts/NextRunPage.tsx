@@ -11,7 +11,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMonthFormatter } from '../../components/advances/monthFormatter';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { DateField } from '../../components/fields/DateField';
 import { Notice } from '../../components/Notice';
@@ -53,7 +52,7 @@ function PayMonthField({
   ...field
 }: PayMonthProps): ReactNode {
   const { t } = useTranslation();
-  const formatMonth = useMonthFormatter();
+  const { formatMonth } = useFormatters();
   if (closableMonths.length === 0 && field.value === null) return null;
   return (
     <ChoiceField

@@ -1,7 +1,6 @@
 import type { PayoutRun } from '@parvis/core/api/payouts';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMonthFormatter } from '../../components/advances/monthFormatter';
 import { DetailRow } from '../../components/DetailRow';
 import { Column } from '../../components/Flex';
 import { Notice } from '../../components/Notice';
@@ -21,8 +20,7 @@ import { ListPage } from '../../templates/ListPage';
 
 function RunHead({ run }: { run: PayoutRun }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatPlainDate } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatPlainDate, formatMonth } = useFormatters();
   return (
     <DetailHead
       title={t('Run {{number}}', { number: run.number })}

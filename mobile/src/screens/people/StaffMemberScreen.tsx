@@ -5,10 +5,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { Column, Row } from '../../components/Flex';
-import { loadNextPage } from '../../components/NextPageState';
+import { NextPageState } from '../../components/NextPageState';
 import { PersonRow } from '../../components/PersonRow';
 import { Pill } from '../../components/Pill';
 import { QueryState } from '../../components/QueryState';
@@ -43,14 +42,7 @@ function DirectReports({ managerId }: { managerId: string }): ReactNode {
           ))
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          label={t('Show more')}
-          variant="link"
-          busy={query.isFetchingNextPage}
-          onPress={() => loadNextPage(query)}
-        />
-      )}
+      <NextPageState query={query} />
     </SectionCard>
   );
 }
@@ -85,7 +77,7 @@ function StaffMemberDetail({
           <Text color="mutedText" selectable centered>
             {isErased(person) ? t('Personal data erased') : person.email}
           </Text>
-          <Row>
+          <Row justify="center" wrap>
             <Pill label={t(labelByRole[person.role])} tone="primary" />
             <AccountPill person={person} />
           </Row>

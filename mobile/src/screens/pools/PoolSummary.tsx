@@ -26,7 +26,7 @@ export function PoolProgress({ pool }: Props): ReactNode {
   return (
     <Column gap="sm">
       <ProgressTrack label={label} fraction={percent / 100} color={isReached ? 'success' : 'primary'} />
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="caption" color="mutedText">
           {t('{{count}} contributors', { count: pool.contributorCount })}
         </Text>

@@ -1,3 +1,3 @@
-export { EditPoolScreen, NewPoolScreen } from './PoolForm';
+export { EditPoolScreen, NewPoolScreen } from './PoolFormScreens';
 export { PoolScreen } from './PoolScreen';
 export { PoolsScreen } from './PoolsScreen';

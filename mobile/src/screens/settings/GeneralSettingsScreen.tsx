@@ -4,7 +4,7 @@ import { formatAmountInput, parseAmount, validateAmount } from '@parvis/core/rul
 import type { Language } from '@parvis/core/rules/language';
 import { type CompanyLimits, defaultLimitsInEuroCents, limits } from '@parvis/core/rules/limits';
 import {
-  normalizeRateInput,
+  normalizeDecimalInput,
   validateContributionRange,
   validateMileageRate,
   validatePositiveLimit,
@@ -44,7 +44,7 @@ function toCompanyFields(values: SettingsValues, currency: string): CompanyChang
   const fields: CompanyChanges = {
     name: values.name,
     timeZone: values.timeZone,
-    mileageRate: normalizeRateInput(values.mileageRate) || null,
+    mileageRate: normalizeDecimalInput(values.mileageRate) || null,
   };
   for (const limitName of limitNames)
     fields[limitName] = parseAmount(values[limitName], currency).cents ?? undefined;
@@ -74,7 +74,7 @@ function SettingsForm({ timeZones }: { timeZones: string[] }): ReactNode {
   );
   const receiptField = useField(form, 'receiptThresholdCents', (text) => validateAmount(text, currency));
   const mileageField = useField(form, 'mileageRate', (text) =>
-    text.trim() ? validateMileageRate(normalizeRateInput(text)) : null,
+    text.trim() ? validateMileageRate(normalizeDecimalInput(text)) : null,
   );
   const loanField = useField(form, 'loanCeilingCents', (text) => validateAmount(text, currency));
   const minContributionField = useField(form, 'minContributionCents', (text) =>

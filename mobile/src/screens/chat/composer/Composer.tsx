@@ -199,7 +199,7 @@ const useStyles = createStyleHook((colors) =>
       outlineWidth: 0,
       color: colors.text,
       fontSize: typography.paragraph.fontSize,
-      lineHeight: 22,
+      lineHeight: typography.title.lineHeight,
     },
     photo: { width: 72, height: 72, marginStart: space.sm, borderRadius: radius.md },
     sendButton: {

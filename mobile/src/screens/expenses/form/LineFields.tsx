@@ -38,6 +38,7 @@ import { useField } from '../../../lib/forms';
 import { useOwnCard } from '../../../services/cards';
 import type { LineValues } from './lineValues';
 import { usePrefilledField } from './prefill';
+import { scaleWithText } from '../../../theme';
 
 const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, description: name }));
 
@@ -126,8 +127,8 @@ export function LineFields({ form, conversion, chargeOffer }: Props): ReactNode 
           }
         />
       ) : (
-        <Row align="flex-start">
-          <Column grow>
+        <Row align="flex-start" wrap>
+          <Column reflow>
             <AmountField {...amount} label={t('Amount')} />
           </Column>
           <View style={styles.currency}>
@@ -164,5 +165,5 @@ export function LineFields({ form, conversion, chargeOffer }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  currency: { width: '36%', maxWidth: 160 },
+  currency: { width: '36%', minWidth: scaleWithText(80), maxWidth: 160 },
 });

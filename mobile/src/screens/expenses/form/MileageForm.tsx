@@ -24,14 +24,11 @@ import { FormPage } from '../../../templates/FormPage';
 import { useLineActions } from './lineActions';
 import { LineKindTabs } from './LineKindTabs';
 import { LineWarnings } from './LineWarnings';
-
-function normalizeDistance(text: string): string {
-  return text.trim().replace(',', '.');
-}
+import { normalizeDecimalInput } from '@parvis/core/rules/settings';
 
 /** An invalid distance counts as zero, so the amount can be computed while the user types. */
 function toTrip(values: Trip): Trip {
-  const distanceKm = normalizeDistance(values.distanceKm);
+  const distanceKm = normalizeDecimalInput(values.distanceKm);
   return {
     origin: values.origin.trim(),
     destination: values.destination.trim(),
@@ -66,7 +63,7 @@ export function MileageForm({ id, rate, line, reportId }: Props): ReactNode {
     form,
     'distanceKm',
     (text) =>
-      validateDistance(normalizeDistance(text)) ??
+      validateDistance(normalizeDecimalInput(text)) ??
       validatePositiveAmount(amountCents) ??
       validateLineLimit(amountCents, company),
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SectionCard } from '../../components/SectionCard';
-import { radius, space } from '../../theme';
+import { SectionCard } from './SectionCard';
+import { radius, space } from '../theme';
 
 type Props = { children: ReactNode };
 
@@ -11,5 +11,5 @@ export function CompactCard({ children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 6, paddingStart: 12, paddingEnd: space.xs, borderRadius: radius.md },
+  card: { paddingVertical: 6, paddingStart: 12, paddingEnd: space.sm, borderRadius: radius.md },
 });
