@@ -8,7 +8,12 @@ const server = await startSuiteServer();
 test('a delayed job that started late can enqueue itself again', async () => {
   const pool = await createPool(server.services.settings.databaseUrl);
   const queue = createJobQueue(pool);
-  onTestFinished(() => queue.stop().then(() => pool.end()));
+  onTestFinished(async () => {
+    await queue.stop();
+    // The last job's completion may still be waiting for a connection.
+    await pool.query('select');
+    await pool.end();
+  });
   const releaseFunctions = [];
   const blocker = { name: 'block', run: () => new Promise((resolve) => releaseFunctions.push(resolve)) };
   const job = { name: 'poll', delayMs: 300, run: vi.fn(() => queue.enqueue(job, 'company')) };

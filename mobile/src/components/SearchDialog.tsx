@@ -7,6 +7,7 @@ import { SearchBox } from './fields/SearchBox';
 import { loadNextPage } from './NextPageState';
 import { QueryState } from './QueryState';
 import { Text } from './Text';
+import { useIsWide } from '../lib/layout';
 
 type Props<Item> = {
   title: string;
@@ -29,6 +30,8 @@ export function SearchDialog<Item>({
   ...dialogProps
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
+  // On a phone the keyboard would cover the list.
+  const isWide = useIsWide();
   const emptyMessage = (
     <Text color="mutedText" centered>
       {t('Nothing matches your search')}
@@ -37,7 +40,7 @@ export function SearchDialog<Item>({
 
   return (
     <Dialog {...dialogProps} hasList>
-      <SearchBox label={t('Search')} value={search} onChange={onSearchChange} />
+      <SearchBox label={t('Search')} value={search} onChange={onSearchChange} autoFocus={isWide} />
       <FlatList
         data={items}
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextBox } from './TextField';
 
-type Props = { label: string; value: string; onChange: (value: string) => void };
+type Props = { label: string; value: string; onChange: (value: string) => void; autoFocus?: boolean };
 
 export function SearchBox(props: Props): ReactNode {
   return (

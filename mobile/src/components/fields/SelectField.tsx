@@ -15,7 +15,7 @@ import { SearchDialog } from '../SearchDialog';
 
 const maxOptionsWithoutSearch = 8;
 
-type SelectOption<Value> = Option<Value> & { description?: string };
+export type SelectOption<Value> = Option<Value> & { description?: string };
 type Props<Value> = FieldProps<Value> & { options: SelectOption<Value>[] };
 
 function OptionDialog<Value>({

@@ -55,7 +55,7 @@ export function NewGroupModal({ onCreated, onClose }: Props): ReactNode {
             : t('Only people added by the admin can read it. HR sees only reported messages.')
         }
       />
-      <PeopleField {...membersField} label={t('Members')} excludedIds={[profile.id]} />
+      <PeopleField {...membersField} label={t('Members (optional)')} excludedIds={[profile.id]} />
     </FormModal>
   );
 }

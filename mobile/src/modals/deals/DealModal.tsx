@@ -74,7 +74,7 @@ export function DealModal({ deal, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <TextField {...titleField} label={t('Title')} />
-      <TextField {...descriptionField} label={t('Description')} lineCount={3} />
+      <TextField {...descriptionField} label={t('Description (optional)')} lineCount={3} />
       <AmountField {...priceField} label={t('Price (optional)')} currency={currency} />
       <DateField {...expiryField} label={t('Last day')} />
       <ImageField {...photoField} label={t('Photo (optional)')} />

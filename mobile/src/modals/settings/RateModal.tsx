@@ -14,7 +14,7 @@ import { useFormatters } from '../../lib/formatters';
 import { useField } from '../../lib/forms';
 import { useRateCommands } from '../../services/rates';
 import { FormModal } from '../../templates/FormModal';
-import { formatRate, rateCurrencyOptions } from './rateInput';
+import { formatRate, useRateCurrencyOptions } from './rateInput';
 
 /** A complete `initialRate` is edited: its currency and date are then fixed. */
 type Props = { initialRate: Partial<Rate>; onClose: () => void };
@@ -23,6 +23,7 @@ export function RateModal({ initialRate, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { language, formatPlainDate } = useFormatters();
   const { saveRate } = useRateCommands();
+  const rateCurrencyOptions = useRateCurrencyOptions();
   const today = useCompanyToday();
   const { currency = '', date = today, rate = '' } = initialRate;
   const isNew = rate === '';

@@ -1,9 +1,10 @@
 import type { Language } from '@parvis/core/rules/language';
-import { currencies } from '@parvis/core/rules/money';
+import { useCurrencyOptions } from '../../components/fields/currencyOptions';
+import type { SelectOption } from '../../components/fields/SelectField';
 
-export const rateCurrencyOptions = currencies
-  .filter(({ code }) => code !== 'EUR')
-  .map(({ code, name }) => ({ value: code, label: code, description: name }));
+export function useRateCurrencyOptions(): SelectOption<string>[] {
+  return useCurrencyOptions().filter(({ value }) => value !== 'EUR');
+}
 
 /** Formats a decimal string with the language's separator; `normalizeDecimalInput` is its inverse. */
 export function formatRate(rate: string, language: Language): string {

@@ -13,7 +13,7 @@ import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useCompanyToday } from '../../context/ProfileContext';
 import { useFormatters } from '../../lib/formatters';
-import { formatRate, rateCurrencyOptions } from '../../modals/settings/rateInput';
+import { formatRate, useRateCurrencyOptions } from '../../modals/settings/rateInput';
 import { RateModal } from '../../modals/settings/RateModal';
 import { useRateCommands, useRates } from '../../services/rates';
 import { TablePage } from '../../templates/TablePage';
@@ -25,6 +25,7 @@ export function RatesScreen(): ReactNode {
   const { deleteRate } = useRateCommands();
   const [currency, setCurrency] = useState<string>();
   const [editedRate, setEditedRate] = useState<Partial<Rate> | null>(null);
+  const rateCurrencyOptions = useRateCurrencyOptions();
   const query = useRates(currency);
   const oldestUsableDate = addDays(useCompanyToday(), -maxRateAgeDays);
 

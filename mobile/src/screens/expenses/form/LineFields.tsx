@@ -10,7 +10,6 @@ import {
 } from '@parvis/core/rules/expenses';
 import { validatePlainDate } from '@parvis/core/rules/dates';
 import { limits } from '@parvis/core/rules/limits';
-import { currencies } from '@parvis/core/rules/money';
 import { validateLength, validateRequiredText } from '@parvis/core/rules/text';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -39,8 +38,7 @@ import { useOwnCard } from '../../../services/cards';
 import type { LineValues } from './lineValues';
 import { usePrefilledField } from './prefill';
 import { scaleWithText } from '../../../theme';
-
-const currencyOptions = currencies.map(({ code, name }) => ({ value: code, label: code, description: name }));
+import { useCurrencyOptions } from '../../../components/fields/currencyOptions';
 
 function ConversionNotice({
   conversion,
@@ -70,6 +68,7 @@ export function LineFields({ form, conversion, chargeOffer }: Props): ReactNode 
   const { t } = useTranslation();
   const { company } = useProfile();
   const today = useCompanyToday();
+  const currencyOptions = useCurrencyOptions();
   const isCardholder = Boolean(useOwnCard().data?.card);
 
   const merchant = usePrefilledField(form, 'merchant', (text) =>
