@@ -1,4 +1,4 @@
-function createProject(platform) {
+function configurePlatform(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
   return {
     preset: `jest-expo/${platform}`,
@@ -20,4 +20,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [configurePlatform('ios'), configurePlatform('android')],
+  testTimeout: 180_000,
+  maxWorkers: '100%',
+};

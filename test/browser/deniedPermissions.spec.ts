@@ -7,6 +7,9 @@ import { chromiumLaunchOptions } from '../support/chromium';
 const args = [...chromiumLaunchOptions.args, '--use-fake-ui-for-media-stream=deny'];
 test.use({ launchOptions: { ...chromiumLaunchOptions, args } });
 
+// Each worker that takes one of these tests has to start afresh.
+test.describe.configure({ mode: 'default' });
+
 test('the gallery stays available when the camera is denied', async ({ team, openApp }) => {
   const page = await openApp(team.employee, 'expenses/new');
   await getButton(page, 'Camera').click();

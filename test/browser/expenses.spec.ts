@@ -71,7 +71,8 @@ test('acceptance 8: a rejection needs a reason and returns the report to drafts'
   const managerPage = await signIn(team.manager);
   await openFirstReview(managerPage);
 
-  await pressAndConfirm(managerPage, 'Reject');
+  await getButton(managerPage, 'Reject').click();
+  await getButton(getDialog(managerPage), 'Reject').click();
   await expect(getText(managerPage, 'A reason is required')).toBeVisible();
   await getField(managerPage, 'Reason').fill('Add the guests');
   await getButton(getDialog(managerPage), 'Reject').click();

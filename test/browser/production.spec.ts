@@ -7,6 +7,9 @@ import { hrEmail, runProgram, test } from '../support/production';
 
 test.use({ ignoreHTTPSErrors: true });
 
+// Each worker that takes one of these tests has to start afresh.
+test.describe.configure({ mode: 'default' });
+
 test('after add-company, HR signs in over TLS and opens a socket', async ({
   installation,
   page,

@@ -15,10 +15,12 @@ import { createStyleHook } from '../context/PreferencesContext';
 import { useProfile } from '../context/ProfileContext';
 import { useIsWide } from '../lib/layout';
 import { useUnreadCount } from '../services/notifications';
-import { sizes, space } from '../theme';
+import { type ColorName, sizes, space } from '../theme';
 import { useMenu } from './menu';
 import { OfflineBanner } from './OfflineBanner';
 import { PreferenceToggles } from './PreferenceToggles';
+import type { IconType } from '../components/Icon';
+import { useOptimisticSelection } from '../lib/rendering';
 
 function HeaderShortcuts(): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +45,14 @@ function HeaderShortcuts(): ReactNode {
   );
 }
 
+type NavigationButtonProps = { icon: IconType; label: string; onPress: () => void };
+
+/** Turns blue at once, since the screen that it reveals can take several frames to lay out. */
+function NavigationButton({ onPress, ...props }: NavigationButtonProps): ReactNode {
+  const [color, selectColor] = useOptimisticSelection<ColorName>('text', () => onPress());
+  return <IconButton {...props} color={color} onPress={() => selectColor('primaryText')} />;
+}
+
 type Props = { title: string; onBack?: () => void; action?: ReactNode };
 
 export function Header({ title, onBack, action }: Props): ReactNode {
@@ -54,10 +64,8 @@ export function Header({ title, onBack, action }: Props): ReactNode {
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="none" style={[styles.bar, isWide && styles.wideBar]}>
-        {onBack && <IconButton icon={ArrowLeft} color="text" label={t('Back')} onPress={onBack} />}
-        {!onBack && !isWide && (
-          <IconButton icon={Menu} color="text" label={t('Menu')} onPress={openSidebar} />
-        )}
+        {onBack && <NavigationButton icon={ArrowLeft} label={t('Back')} onPress={onBack} />}
+        {!onBack && !isWide && <NavigationButton icon={Menu} label={t('Menu')} onPress={openSidebar} />}
         <Text
           role="heading"
           aria-level={1}

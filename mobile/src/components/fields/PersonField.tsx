@@ -21,7 +21,6 @@ type DialogProps = Exclusions & {
 };
 
 export function PersonDialog({ title, excludedIds = [], footer, onPick, onClose }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useDirectorySearch(search);
 

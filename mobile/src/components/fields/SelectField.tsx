@@ -1,7 +1,6 @@
 import { foldText } from '@parvis/core/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FieldProps } from '../../lib/forms';
 import { space } from '../../theme';
@@ -25,7 +24,6 @@ function OptionDialog<Value>({
   onChange,
   onClose,
 }: Props<Value> & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
 
   function renderOption(option: SelectOption<Value>): ReactElement {

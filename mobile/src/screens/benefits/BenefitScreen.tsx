@@ -6,7 +6,6 @@ import { ValidityPill } from '../../components/benefits/ValidityPill';
 import { DetailRow } from '../../components/DetailRow';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
 import { appearanceByBenefitKind } from '../../config/benefits';
 import { useProfile } from '../../context/ProfileContext';
 import { useFormatters } from '../../lib/formatters';
@@ -14,6 +13,7 @@ import { useBenefitActions } from '../../modals/benefits/benefitActions';
 import { useBenefit } from '../../services/benefits';
 import { DetailHead } from '../../templates/DetailHead';
 import { ScrollPage } from '../../templates/ScrollPage';
+import { LinkedText } from '../../components/LinkedText';
 
 function BenefitDetail({ benefit, onRefresh }: { benefit: Benefit; onRefresh: () => unknown }): ReactNode {
   const { t } = useTranslation();
@@ -47,9 +47,7 @@ function BenefitDetail({ benefit, onRefresh }: { benefit: Benefit; onRefresh: ()
       </DetailHead>
       {benefit.details !== '' && (
         <SectionCard title={t('Details')}>
-          <Text variant="paragraph" color="secondaryText" selectable>
-            {benefit.details}
-          </Text>
+          <LinkedText text={benefit.details} color="secondaryText" selectable />
         </SectionCard>
       )}
       {editModal}

@@ -1,5 +1,6 @@
 import type { Card } from '@parvis/core/api/cards';
 import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { type ReactNode, useState } from 'react';
@@ -107,6 +108,14 @@ export function CardTableScreen(): ReactNode {
             : { icon: SearchX, title: t('Nothing matches your search') }
         }
         addButton={{ label: t('Add a card'), onPress: () => setIsAdding(true) }}
+        actions={[
+          !providers.cardIssuer &&
+            Boolean(query.data?.length) && {
+              label: t('Import a statement'),
+              icon: FileUp,
+              run: () => navigation.navigate('Import', { kind: 'card-transactions' }),
+            },
+        ]}
         onOpenItem={({ id }) => navigation.navigate('HrCard', { id })}
         getRowMenu={(card) => ({ title: card.holder.name, actions: listActions(card) })}
       />

@@ -11,7 +11,6 @@ import { Notice } from '../../components/Notice';
 import { PersonRow } from '../../components/PersonRow';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
 import { useProfile } from '../../context/ProfileContext';
 import { useToast } from '../../context/ToastContext';
 import { useFormatters } from '../../lib/formatters';
@@ -21,6 +20,7 @@ import { DetailHead } from '../../templates/DetailHead';
 import { ScrollPage } from '../../templates/ScrollPage';
 import { radius } from '../../theme';
 import { DealStatusPill, useDealPrice } from './DealCard';
+import { LinkedText } from '../../components/LinkedText';
 
 function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => unknown }): ReactNode {
   const { t } = useTranslation();
@@ -82,11 +82,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh: () => unknown 
       {deal.reportedByMe && <Notice message={t('You reported this deal.')} />}
       <SectionCard>
         <PersonRow person={author} caption={formatAge(deal.createdAt)} trailing={contactButton} />
-        {deal.description !== '' && (
-          <Text variant="paragraph" selectable>
-            {deal.description}
-          </Text>
-        )}
+        {deal.description !== '' && <LinkedText text={deal.description} selectable />}
       </SectionCard>
       {isEditing && <DealModal deal={deal} onClose={() => setIsEditing(false)} />}
     </ScrollPage>

@@ -18,13 +18,13 @@ import { IconRow } from '../../components/IconRow';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { SectionCard } from '../../components/SectionCard';
-import { Text } from '../../components/Text';
 import { useHeaderAction } from '../../layout/headerOptions';
 import { useFormatters } from '../../lib/formatters';
 import { useEvent, useEventCommands } from '../../services/events';
 import { useFileDownloader } from '../../services/files';
 import { DetailHead } from '../../templates/DetailHead';
 import { ScrollPage } from '../../templates/ScrollPage';
+import { LinkedText } from '../../components/LinkedText';
 
 type EventProps = { event: EventDetail };
 
@@ -159,9 +159,7 @@ function EventPage({ event, onRefresh }: EventProps & { onRefresh: () => unknown
       </DetailHead>
       {event.description !== '' && (
         <SectionCard title={t('About this event')}>
-          <Text variant="paragraph" color="secondaryText" selectable>
-            {event.description}
-          </Text>
+          <LinkedText text={event.description} color="secondaryText" selectable />
         </SectionCard>
       )}
       {actions.includes('list_attendees') && <OrganiserCard event={event} />}

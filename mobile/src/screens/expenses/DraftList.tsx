@@ -58,6 +58,7 @@ export function DraftList({ tabs }: Props): ReactNode {
   const sentLines = lines.filter((line) => !isUnsent(line));
   const checkedLines = sentLines.filter(({ id }) => !uncheckedIds.includes(id));
   const lineIds = checkedLines.map(({ id }) => id);
+  const isTotalKnown = checkedLines.every(({ convertedCents }) => convertedCents !== null);
   const total = formatMoney(sumCents(checkedLines.map((line) => line.convertedCents ?? 0)), company.currency);
 
   async function submitCheckedLines(): Promise<void> {
@@ -138,7 +139,7 @@ export function DraftList({ tabs }: Props): ReactNode {
             run: () => setNewReportId(createId()),
           },
           lineIds.length > 0 && {
-            label: t('Submit {{total}}', { total }),
+            label: isTotalKnown ? t('Submit {{total}}', { total }) : t('Submit'),
             confirmation: receipts.length > 0 ? partialSubmission : undefined,
             run: submitCheckedLines,
           },

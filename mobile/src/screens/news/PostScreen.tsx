@@ -21,6 +21,7 @@ import { CommentCard } from './CommentCard';
 import { CommentForm } from './CommentForm';
 import { OpinionSection } from './OpinionSection';
 import { ReactionBar } from './ReactionBar';
+import { LinkedText } from '../../components/LinkedText';
 
 /** Uncropped, unlike the feed's. Offline it uses the size that the feed has cached. */
 function PostImage({ url, title }: { url: string; title: string }): ReactNode {
@@ -62,9 +63,7 @@ function PostDetail({ post, onRefresh }: { post: Post; onRefresh: () => unknown 
           {post.title}
         </Text>
         {post.imageUrl !== null && <PostImage url={post.imageUrl} title={post.title} />}
-        <Text variant="paragraph" selectable>
-          {post.body}
-        </Text>
+        <LinkedText text={post.body} selectable />
         {!isDraft && <ReactionBar post={post} />}
       </SectionCard>
       {!isDraft && acceptsOpinions(post.type) && <OpinionSection post={post} />}

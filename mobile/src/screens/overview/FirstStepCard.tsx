@@ -4,13 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow } from '../../components/IconRow';
 import { ListCard } from '../../components/ListCard';
-import { useDirectorySearch } from '../../services/directory';
 
-/** Shown to the first HR manager for as long as nobody else is in the company. */
 export function FirstStepCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useDirectorySearch('').data?.length !== 1) return null;
 
   return (
     <ListCard edgeTone="primary">

@@ -11,6 +11,7 @@ import { Greeting } from './Greeting';
 import { HomeHighlights } from './HomeHighlights';
 import { HomeTiles } from './HomeTiles';
 import { FirstStepCard } from './FirstStepCard';
+import { useIsOnlyUser } from '../../services/directory';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactNode {
   const isHr = useProfile().role === 'hr';
   const { query, home, posts = [], refreshHome } = useHome();
   const hasNewPost = useHasNewPost(posts, query.dataUpdatedAt);
+  const isOnlyUser = useIsOnlyUser(isHr && home !== undefined && posts.length === 0);
   const publishAction = isHr
     ? { label: t('Publish'), onPress: () => navigation.navigate('NewPost') }
     : undefined;
@@ -31,8 +33,7 @@ export function HomeScreen(): ReactNode {
           <Greeting />
           {home && (
             <>
-              {isHr && posts.length === 0 && <FirstStepCard />}
-              <HomeTiles home={home} />
+              {isOnlyUser ? <FirstStepCard /> : <HomeTiles home={home} />}
               <HomeHighlights home={home} />
               <FeedHeader
                 publishAction={posts.length > 0 ? publishAction : undefined}

@@ -53,7 +53,7 @@ function selectLines({ db }: Context): SelectQueryBuilder<Tables, 'expenseLines'
     ]);
 }
 
-export function getReceiptUrl(line: { id: string; receiptId: string | null }): string | null {
+function getReceiptUrl(line: { id: string; receiptId: string | null }): string | null {
   return getFileUrl(`/expense-lines/${line.id}/receipt`, line.receiptId);
 }
 

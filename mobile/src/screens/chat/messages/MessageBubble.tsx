@@ -16,7 +16,7 @@ import { useFormatters } from '../../../lib/formatters';
 import type { LocalMessage } from '../../../services/chatMessages';
 import { radius, space } from '../../../theme';
 import { describeMessage } from '../messageText';
-import { MessageBody } from './MessageBody';
+import { LinkedText } from '../../../components/LinkedText';
 
 function MessagePhoto({ message: { mediaUrl, entry } }: { message: LocalMessage }): ReactNode {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ export function MessageBubble({ message, isOwn, showsName, onPress }: Props): Re
 
   const bodyAndTime = (
     <View style={styles.bodyAndTime}>
-      {message.body !== '' && <MessageBody text={message.body} color={isOwn ? 'onPrimary' : 'text'} />}
+      {message.body !== '' && <LinkedText text={message.body} color={isOwn ? 'onPrimary' : 'text'} />}
       <Text variant="caption" color={secondaryColor} style={styles.time}>
         {formatInstant(message.sentAt, 'HH:mm')}
       </Text>

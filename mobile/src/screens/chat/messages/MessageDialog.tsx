@@ -17,7 +17,7 @@ import { useChatCommands } from '../../../services/chat';
 import type { LocalMessage } from '../../../services/chatMessages';
 import { useFileDownloader } from '../../../services/files';
 import { describeMessage } from '../messageText';
-import { MessageBody } from './MessageBody';
+import { LinkedText } from '../../../components/LinkedText';
 
 type Props = { message: LocalMessage; groupKind: GroupKind; onClose: () => void };
 
@@ -71,7 +71,7 @@ export function MessageDialog({ message, groupKind, onClose }: Props): ReactNode
         <ApiImage url={photoUrl} label={t('Photo')} contentFit="contain" style={styles.photo} />
       )}
       {(photoUrl === null || message.body !== '') && (
-        <MessageBody text={describeMessage(message, t)} selectable />
+        <LinkedText text={describeMessage(message, t)} selectable />
       )}
       <Text variant="caption" color="mutedText">
         {formatDateTime(message.sentAt)}

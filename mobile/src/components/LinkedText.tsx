@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Text } from '../../../components/Text';
-import type { ColorName } from '../../../theme';
+import { Text } from './Text';
+import type { ColorName } from '../theme';
 
 // The capturing group makes `split` return each address at an odd index.
 const webAddressPattern = /(https?:\/\/\S*[^\s.,;:!?)»”'"])/;
 
 type Props = { text: string; color?: ColorName; selectable?: boolean };
 
-export function MessageBody({ text, color, selectable }: Props): ReactNode {
+/** A paragraph whose web addresses can be opened. */
+export function LinkedText({ text, color, selectable }: Props): ReactNode {
   return (
     <Text variant="paragraph" color={color} selectable={selectable} style={styles.body}>
       {text.split(webAddressPattern).map((part, index) =>
