@@ -35,7 +35,9 @@ function toRows({ fields = [], rows = [] }: Partial<pg.QueryArrayResult<unknown[
   const emptyRow: Row = Object.fromEntries(keys.map((key) => [key, null]));
   return rows.map((values) => {
     const row = { ...emptyRow };
-    keys.forEach((key, index) => (row[key] = values[index]));
+    keys.forEach((key, index) => {
+      if (values[index] !== null) row[key] = values[index];
+    });
     return row;
   });
 }
