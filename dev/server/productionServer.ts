@@ -17,7 +17,7 @@ const maxOutputLength = 100_000;
 /** Runs the output of `npm run build` as `npm start` does, on a free port unless `PORT` is given. */
 export async function startProductionServer(
   environment: Record<string, string>,
-  nodeArguments = ['--enable-source-maps', '--heap-growing-percent=60', builtEntryPath],
+  nodeArguments = ['--heap-growing-percent=60', builtEntryPath],
 ): Promise<ProductionServer> {
   const child = spawn(process.execPath, nodeArguments, {
     // Outside the repository's root, so a developer's `.env` is not read.

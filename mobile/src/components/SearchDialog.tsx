@@ -17,6 +17,7 @@ type Props<Item> = {
   /** The source of `items`, unless they are on the device. */
   query?: ListQuery<unknown>;
   renderItem: (item: Item) => ReactElement;
+  emptyMessage?: string;
   footer?: ReactNode;
   onClose: () => void;
 };
@@ -27,14 +28,15 @@ export function SearchDialog<Item>({
   items,
   query,
   renderItem,
+  emptyMessage,
   ...dialogProps
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   // On a phone the keyboard would cover the list.
   const isWide = useIsWide();
-  const emptyMessage = (
+  const emptyState = (
     <Text color="mutedText" centered>
-      {t('Nothing matches your search')}
+      {emptyMessage ?? t('Nothing matches your search')}
     </Text>
   );
 
@@ -46,9 +48,7 @@ export function SearchDialog<Item>({
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => renderItem(item)}
         onEndReached={() => query && loadNextPage(query)}
-        ListEmptyComponent={
-          query ? <QueryState query={query}>{() => emptyMessage}</QueryState> : emptyMessage
-        }
+        ListEmptyComponent={query ? <QueryState query={query}>{() => emptyState}</QueryState> : emptyState}
       />
     </Dialog>
   );

@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
 import { PickerBox } from '../../components/fields/PickerBox';
-import { SearchBox } from '../../components/fields/SearchBox';
 import { PersonRow } from '../../components/PersonRow';
-import { QueryState } from '../../components/QueryState';
-import { Text } from '../../components/Text';
 import { useCardSearch } from '../../services/cards';
+import { SearchDialog } from '../../components/SearchDialog';
+import { formatCardNumber } from '../../config/cards';
 
 type DialogProps = { onPick: (cardId: string, cardName: string) => void; onClose: () => void };
 
@@ -15,31 +13,22 @@ function CardDialog({ onPick, onClose }: DialogProps): ReactNode {
   const [search, setSearch] = useState('');
   const query = useCardSearch(search);
   return (
-    <Dialog title={t('Card')} onClose={onClose}>
-      <SearchBox label={t('Search')} value={search} onChange={setSearch} />
-      <QueryState query={query}>
-        {(cards) =>
-          cards.map(({ id, holder, last4 }) => (
-            <PersonRow
-              key={id}
-              person={holder}
-              caption={`•••• ${last4}`}
-              onPress={() => onPick(id, `${holder.name} · ${last4}`)}
-            />
-          ))
-        }
-      </QueryState>
-      {query.data?.length === 0 && (
-        <Text color="mutedText" centered>
-          {t('No card found. Add it under Cards first.')}
-        </Text>
+    <SearchDialog
+      title={t('Card')}
+      search={search}
+      onSearchChange={setSearch}
+      query={query}
+      items={query.data}
+      emptyMessage={t('No card found. Add it under Cards first.')}
+      renderItem={({ id, holder, last4 }) => (
+        <PersonRow
+          person={holder}
+          caption={formatCardNumber(last4)}
+          onPress={() => onPick(id, `${holder.name} · ${last4}`)}
+        />
       )}
-      {query.hasNextPage && (
-        <Text color="mutedText" centered>
-          {t('Search to find the other cards.')}
-        </Text>
-      )}
-    </Dialog>
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,3 +1,3 @@
 export { CarpoolScreen } from './CarpoolScreen';
-export { EditRideScreen, NewRideScreen } from './RideForm';
+export { EditRideScreen, NewRideScreen } from './RideFormScreens';
 export { RideScreen } from './RideScreen';

@@ -3,12 +3,17 @@ import type { Context } from '../../platform/context';
 import { containsWords, isAnyOf, splitSearchWords } from '../../platform/database/expressions';
 
 const maxCandidates = 200;
+const maxLookups = 3;
 const lastCodePoint = '\u{10ffff}';
+// The same pattern as `list_search_words` in the database.
+const indexedWordPattern = /[a-z0-9]+|[^ -~]/gu;
 
-/** Returns the users who match the rarest of `words`, or null when every word matches too many. */
+/** Returns the users who match one rare part of `words`, or null when every part matches too many. */
 async function findCandidateIds({ db }: Context, words: string[]): Promise<string[] | null> {
+  const indexedWords = words.flatMap((word) => word.match(indexedWordPattern) ?? []);
   // A long word is usually a rare one.
-  for (const word of words.toSorted((first, second) => second.length - first.length)) {
+  indexedWords.sort((first, second) => second.length - first.length);
+  for (const word of indexedWords.slice(0, maxLookups)) {
     const rows = await db
       .selectFrom('userSearchWords')
       .select('userId')
@@ -20,7 +25,6 @@ async function findCandidateIds({ db }: Context, words: string[]): Promise<strin
   return null;
 }
 
-/** The same word boundary as `list_search_words` in the database. */
 function hasWordStartingWith(prefix: string): RawBuilder<boolean> {
   return sql`users.search_text ~ ${`(^|[^a-z0-9])${prefix.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}`}`;
 }

@@ -11,7 +11,11 @@ types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 for (const jsonType of [builtins.JSON, builtins.JSONB])
   types.setTypeParser(jsonType, (text: string) => toCamelCaseKeys(JSON.parse(text)));
-types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+types.setTypeParser(
+  builtins.TIMESTAMPTZ, // Each connection's time zone is UTC, so the text is `2027-01-09 01:31:49[.123456]+00`.
+  (text: string) =>
+    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`,
+);
 
 async function bypassesRowSecurity(client: pg.ClientBase): Promise<boolean> {
   const result = await client.query(
