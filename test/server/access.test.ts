@@ -4,6 +4,8 @@ import { startSuiteServer } from '../support/suiteServer';
 import { accessCases } from './access/cases';
 
 const server = await startSuiteServer();
+// Only responses matter here, and the jobs would sweep hundreds of companies each minute.
+await server.services.jobQueue.stop();
 const { hr: otherCompanyHr } = await server.seedTeam();
 
 const publicKeys = ['POST /auth/code', 'POST /auth/verify'];

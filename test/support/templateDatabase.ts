@@ -13,6 +13,8 @@ export async function createTestDatabase(template = process.env.TEST_TEMPLATE_DA
 
 /** The global setup of both Vitest and Playwright. Returns the teardown. */
 export default async function createTemplateDatabase() {
+  // A throwaway database does not have to wait for the disk at each commit.
+  process.env.PGOPTIONS = '-c synchronous_commit=off';
   const template = await createTestDatabase('template0');
   const database = createDatabase(await createPool(template.url));
   await migrateDatabase(database).finally(() => database.destroy());

@@ -1,4 +1,7 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { createSession } from '@parvis/server/modules/auth/sessions';
+import { planUserEdits } from '@parvis/server/modules/people/editPlan';
+import { saveUserWrites } from '@parvis/server/modules/people/userWrites';
 import { jobs } from '@parvis/server/modules/registry';
 import { createCompanyScope } from '@parvis/server/platform/scopes';
 import { CompiledQuery } from 'kysely';
@@ -13,24 +16,39 @@ import {
 } from '../../dev/server/localServer';
 import { describeSampleCompany } from '../../dev/server/sampleCompany';
 import { createTestDatabase } from './templateDatabase';
+import { runUseCase } from './useCases';
+
+/** Adds and signs in `users` in one transaction, since nearly every test needs a team. */
+function insertUsers(server: LocalServer, hr: UserClient, users) {
+  return runUseCase(server, hr, async (context) => {
+    const edits = users.map(({ id, ...changes }) => ({ id, changes }));
+    await saveUserWrites(context, planUserEdits([], edits, context.company.domain).writes);
+    const clients: UserClient[] = [];
+    for (const { id, name, email } of users) {
+      const client = new HttpClient(server.url, await createSession(context, id));
+      clients.push(Object.assign(client, { id, name, email, companyId: hr.companyId }));
+    }
+    return clients;
+  });
+}
 
 /** A new company: `employee` reports to `manager`, and `colleague` to `otherManager`. */
 async function seedTeam(server: LocalServer, companyOverrides = {}) {
   const domain = `c${randomBytes(4).toString('hex')}.example`;
   const hr = await registerCompany(server, { ...describeSampleCompany(domain), ...companyOverrides });
 
-  function addUser(name: string, fields = {}) {
-    return registerUser(server, hr, {
-      name,
-      email: `u${randomBytes(4).toString('hex')}@${domain}`,
-      ...fields,
-    });
+  function describeUser(name: string, fields = {}) {
+    return { id: randomUUID(), name, email: `u${randomBytes(4).toString('hex')}@${domain}`, ...fields };
   }
-
-  const manager = await addUser('Max Keller');
-  const otherManager = await addUser('Olga Novak');
-  const employee = await addUser('Emma Laurent', { managerId: manager.id, department: 'Sales' });
-  const colleague = await addUser('Colin Baker', { managerId: otherManager.id, department: 'Design' });
+  function addUser(name: string, fields = {}) {
+    return registerUser(server, hr, describeUser(name, fields));
+  }
+  const managers = [describeUser('Max Keller'), describeUser('Olga Novak')];
+  const [manager, otherManager, employee, colleague] = await insertUsers(server, hr, [
+    ...managers,
+    describeUser('Emma Laurent', { managerId: managers[0].id, department: 'Sales' }),
+    describeUser('Colin Baker', { managerId: managers[1].id, department: 'Design' }),
+  ]);
   return { companyId: hr.companyId, domain, hr, manager, otherManager, employee, colleague, addUser };
 }
 
